@@ -1,0 +1,73 @@
+import { isTimed } from './timer.js';
+
+/** A counted stop was surveyed; with no observations it means "nothing detected". */
+export const isCounted = (stop) => stop.startedAt !== null && !stop.skipped;
+
+export const countIndividuals = (observations) =>
+  observations.reduce((total, observation) => total + observation.count, 0);
+
+/** Returns `{species, individualCount, observations}` for each species in `stops`, in taxonomic order. */
+export function getSpeciesTotals(stops) {
+  const totalsByCode = new Map();
+  for (const stop of stops) {
+    for (const observation of stop.observations) {
+      if (!totalsByCode.has(observation.speciesCode)) {
+        const species = getObservedSpecies(stop, observation);
+        totalsByCode.set(species.code, { species, individualCount: 0, observations: [] });
+      }
+      const total = totalsByCode.get(observation.speciesCode);
+      total.individualCount += observation.count;
+      total.observations.push(observation);
+    }
+  }
+  return [...totalsByCode.values()].sort((left, right) => left.species.sortOrder - right.species.sortOrder);
+}
+
+/** The rules cannot check that a stop's snapshot lists each observed species, hence the fallback. */
+export const getObservedSpecies = (stop, { speciesCode }) =>
+  stop.species.find((species) => species.code === speciesCode) ?? {
+    code: speciesCode,
+    commonName: speciesCode,
+    scientificName: '',
+    sortOrder: Number.MAX_SAFE_INTEGER,
+    maxExpectedCount: null,
+  };
+
+/** `stopCount` includes skipped stops and excludes a stop that was never started. */
+export function summarizeStops(stops) {
+  const observations = stops.flatMap((stop) => stop.observations);
+  return {
+    stopCount: stops.filter((stop) => stop.startedAt !== null).length,
+    skippedStopCount: stops.filter((stop) => stop.skipped).length,
+    observationCount: observations.length,
+    individualCount: countIndividuals(observations),
+    speciesCount: new Set(observations.map((observation) => observation.speciesCode)).size,
+  };
+}
+
+/** Caps a timed stop's elapsed time at the later of `countMinutes` and its last observation's minute. */
+export function getEffortSeconds(stop, protocol) {
+  if (!isTimed(protocol)) return stop.elapsedSeconds;
+  const minutes = stop.observations.map((observation) => observation.minuteOfCount);
+  return Math.min(stop.elapsedSeconds, Math.max(protocol.countMinutes, ...minutes) * 60);
+}
+
+/** Returns the minutes from the start of the first counted stop to the end of the last one. */
+export function getSurveyDurationMinutes(stops) {
+  const countedStops = stops.filter(isCounted);
+  if (countedStops.length === 0) return 0;
+  const startTimes = countedStops.map((stop) => Date.parse(stop.startedAt));
+  const endTimes = countedStops.map((stop, index) =>
+    stop.endedAt ? Date.parse(stop.endedAt) : startTimes[index] + stop.elapsedSeconds * 1000,
+  );
+  return Math.round((Math.max(...endTimes) - Math.min(...startTimes)) / 60000);
+}
+
+/** A checklist is complete only if the observer says so, the species list is whole and birding was the aim. */
+export const isCompleteChecklist = (survey) =>
+  survey.allSpeciesReported === true &&
+  !survey.protocol.targetSpeciesOnly &&
+  survey.effortType !== 'incidental';
+
+export const exceedsExpectedCount = ({ species, individualCount }) =>
+  species.maxExpectedCount !== null && individualCount > species.maxExpectedCount;
