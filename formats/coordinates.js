@@ -1,0 +1,60 @@
+import { parseDecimal } from '../models/parseDecimal.js';
+import { latitudeSchema, longitudeSchema } from '../models/primitiveSchemas.js';
+import { quoteValue } from './textFile.js';
+
+const AXES = {
+  lat: {
+    noun: 'latitude',
+    hemispheres: 'NS',
+    schema: latitudeSchema,
+    range: '-90 to 90',
+    example: '45.4215',
+  },
+  lng: {
+    noun: 'longitude',
+    hemispheres: 'EW',
+    schema: longitudeSchema,
+    range: '-180 to 180',
+    example: '-75.6972',
+  },
+};
+
+/** A magnitude above this is in metres or feet. */
+const PROJECTED_THRESHOLD = 1000;
+
+const SEXAGESIMAL_PATTERN =
+  /^([-−]?)(\d{1,3}) ?[°º ] ?([\d.,]+) ?(?:['′’ ] ?(?:([\d.,]+) ?(?:["″”]|'')?)?)?$/;
+
+function parseAngle(text) {
+  const [, sign, degrees, minutes, seconds = '0'] = SEXAGESIMAL_PATTERN.exec(text) ?? [];
+  if (!degrees) return parseDecimal(text.replace(/ ?[°º]$/, ''));
+  if (parseDecimal(minutes) >= 60 || parseDecimal(seconds) >= 60) return NaN;
+  const magnitude = Number(degrees) + parseDecimal(minutes) / 60 + parseDecimal(seconds) / 3600;
+  return Number((sign ? -magnitude : magnitude).toFixed(7));
+}
+
+/** Returns NaN for a hemisphere letter of the other axis, or one combined with a minus sign. */
+function parseDegrees(text, hemispheres) {
+  const [hemisphere = ''] = /^[NSEW]|[NSEW]$/i.exec(text) ?? [];
+  const angle = parseAngle(text.replace(hemisphere, '').trim());
+  if (!hemisphere) return angle;
+  const sign = [1, -1][hemispheres.indexOf(hemisphere.toUpperCase())];
+  return sign && angle >= 0 ? sign * angle : NaN;
+}
+
+/** Parses the text of one coordinate; `axis` is `lat` or `lng`. Returns `{value}` or `{message}`. */
+export function parseCoordinate(text, axis) {
+  const { noun, hemispheres, schema, range, example } = AXES[axis];
+  if (text === '') return { message: `The ${noun} is missing.` };
+  const value = parseDegrees(text, hemispheres);
+  if (schema.safeParse(value).success) return { value };
+  const subject = `The ${noun} ${quoteValue(text)}`;
+  if (Number.isNaN(value))
+    return { message: `${subject} can't be read. Use decimal degrees, such as ${example}.` };
+  if (Math.abs(value) > PROJECTED_THRESHOLD) {
+    return {
+      message: `${subject} looks like a projected coordinate, such as UTM. Convert it to decimal degrees (WGS 84).`,
+    };
+  }
+  return { message: `${subject} is outside ${range}. Check that latitude and longitude are not swapped.` };
+}

@@ -1,0 +1,100 @@
+import Papa from 'papaparse';
+import { normalizeText, quoteValue, rejectFile } from './textFile.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROWS = 50;
+const HEADER_SEARCH_LENGTH = 65536;
+
+/** Ignores letter case, accents, punctuation and a unit in brackets: "Latitude (°N)" gives "latitude". */
+export const getHeaderKey = (text) =>
+  text
+    .slice(0, 200)
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/\(.*?\)|\[.*?\]/g, '')
+    .replace(/#\s*$/, 'number')
+    .replace(/[^a-z0-9]/g, '');
+
+function matchColumns(cells, columns) {
+  const keys = cells.map(getHeaderKey);
+  return Object.entries(columns).flatMap(([field, { headers, required }]) => {
+    const key = headers.find((header) => keys.includes(header));
+    if (!key) return [];
+    const index = keys.indexOf(key);
+    return [{ field, index, required, isRepeated: keys.lastIndexOf(key) !== index }];
+  });
+}
+
+/** Returns the delimiter and the row that match the most required columns, then the most columns. */
+function findHeader(text, columns) {
+  let header = { score: 0, matches: [] };
+  for (const delimiter of DELIMITERS) {
+    const { data } = Papa.parse(text.slice(0, HEADER_SEARCH_LENGTH), {
+      delimiter,
+      preview: HEADER_SEARCH_ROWS,
+    });
+    for (const [index, cells] of data.entries()) {
+      const matches = matchColumns(cells, columns);
+      const score = matches.reduce((sum, match) => sum + (match.required ? 100 : 1), 0);
+      if (score > header.score) header = { score, matches, delimiter, cells, row: index + 1 };
+    }
+  }
+  return header;
+}
+
+function findHeaderProblem({ matches, cells }, columns) {
+  const missingLabels = Object.entries(columns)
+    .filter(([field, { required }]) => required && !matches.some((match) => match.field === field))
+    .map(([field, { label = field }]) => `"${label}"`);
+  if (missingLabels.length > 0) {
+    return `No column is headed ${missingLabels.join(' or ')}. Add a header row that names the columns.`;
+  }
+  const repeated = matches.find((match) => match.isRepeated);
+  return repeated && `Two columns are headed ${quoteValue(cells[repeated.index])}. Remove or rename one.`;
+}
+
+/**
+ * Reads a table as a spreadsheet saves it. `columns` maps each field to `{headers, required?, label?}`, with
+ * `headers` as `getHeaderKey` results in order of preference. Returns `{records, problems, ignoredHeaders}`. A
+ * record is `{row, values}`: its row number in a spreadsheet, and the text of each column that the file has.
+ */
+export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
+  const text = fileText.replace(/\r*\n|\r/g, '\n');
+  const header = findHeader(text, columns);
+  const headerProblem = findHeaderProblem(header, columns);
+  if (headerProblem) return rejectFile(headerProblem, header.row);
+
+  const headerCells = header.cells.map(normalizeText);
+  const records = [];
+  const problems = [];
+  const exceedsLimit = () => records.length + problems.length > maxRecords;
+  let row = 0;
+  Papa.parse(text, {
+    delimiter: header.delimiter,
+    newline: '\n',
+    step({ data, errors }, parser) {
+      row += 1;
+      if (row <= header.row || data.every((cell) => cell.trim() === '')) return;
+      const cells = data.map(normalizeText);
+      // Concatenated files repeat the header.
+      if (header.matches.every(({ index }) => cells[index] === headerCells[index])) return;
+      if (errors.length > 0) {
+        problems.push({ row, message: 'A quotation mark is not closed, or has text after it.' });
+      } else if (cells.slice(headerCells.length).some(Boolean)) {
+        const message =
+          'There are more values than columns. Put quotation marks around a value that contains the separator.';
+        problems.push({ row, message });
+      } else {
+        const entries = header.matches.map(({ field, index }) => [field, cells[index] ?? '']);
+        records.push({ row, values: Object.fromEntries(entries) });
+      }
+      if (exceedsLimit()) parser.abort();
+    },
+  });
+  if (exceedsLimit()) return rejectFile(limitMessage);
+  const isIgnored = (cell, index) => cell !== '' && !header.matches.some((match) => match.index === index);
+  return { records, problems, ignoredHeaders: headerCells.filter(isIgnored) };
+}
+
+/** True for an empty cell and for the markers that R, databases and people write for a missing value. */
+export const isMissingValue = (text = '') => /^(|NA|#?[Nn]\/[Aa]|NULL|null|NaN|[-–—])$/.test(text);
