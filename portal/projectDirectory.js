@@ -77,11 +77,12 @@ export async function readProjectDirectory(directory) {
     row: null,
     message: `The column "${header}" is ignored.`,
   }));
+  if (!project) return { ...emptyResult, warnings };
   return {
-    ...emptyResult,
     project,
-    species,
-    ...(project && createTemplates(project.id, stations)),
+    species: species.map((entry) => ({ ...entry, projectIds: [project.id] })),
+    ...createTemplates(project.id, stations),
+    problems,
     warnings,
   };
 }
