@@ -1,16 +1,19 @@
-/** The number of most recent stops that callers pass as `history`. Older stops would have almost no weight. */
+/** The number of most recent stops that callers pass as `history`. Older stops would have little weight. */
 export const HISTORY_STOP_LIMIT = 400;
 
+/** A stop's weight halves after this many later stops of the same scope, so the ranking follows the season. */
+const HALF_LIFE_STOP_COUNT = 100;
+
 /**
- * Subsets of the history, from broadest to narrowest. A stop belongs to a scope when it shares `idField` with
- * the current stop. The estimate of the broader scope counts as `priorStopCount` stops of the narrower one,
- * and a stop's weight halves after every `halfLifeStopCount` later stops of the scope.
+ * Subsets of the history, from narrowest to broadest. A stop belongs to a scope when it shares `idField` with
+ * the current stop. Each scope's detection rate is smoothed towards the next scope's estimate, which counts as
+ * `priorStopCount` stops; the last scope is smoothed towards the project's `detectionFrequency`.
  */
 const SCOPES = [
-  { idField: null, priorStopCount: 10, halfLifeStopCount: 100 },
-  { idField: 'routeId', priorStopCount: 20, halfLifeStopCount: 100 },
-  { idField: 'surveyId', priorStopCount: 20, halfLifeStopCount: 10 },
-  { idField: 'stationId', priorStopCount: 5, halfLifeStopCount: 10 },
+  { idField: 'stationId', priorStopCount: 5 },
+  { idField: 'surveyId', priorStopCount: 20 },
+  { idField: 'routeId', priorStopCount: 20 },
+  { idField: null, priorStopCount: 20 },
 ];
 
 /**
@@ -21,11 +24,11 @@ const SCOPES = [
 function estimateDetectionRates(history, currentStop) {
   const historyScores = new Map();
   let seedWeight = 1;
-  for (const { idField, priorStopCount, halfLifeStopCount } of [...SCOPES].reverse()) {
+  for (const { idField, priorStopCount } of SCOPES) {
     const stops = history.filter(
       (stop) => idField === null || (stop[idField] && stop[idField] === currentStop[idField]),
     );
-    const weights = stops.map((_, index) => 0.5 ** ((stops.length - 1 - index) / halfLifeStopCount));
+    const weights = stops.map((_, index) => 0.5 ** ((stops.length - 1 - index) / HALF_LIFE_STOP_COUNT));
     const scale = seedWeight / weights.reduce((sum, weight) => sum + weight, priorStopCount);
     stops.forEach((stop, index) => {
       for (const code of new Set(stop.speciesCodes)) {

@@ -1,98 +1,76 @@
-import SearchableMap from 'minisearch/SearchableMap';
-import { extractTerms, PARTIAL_MATCH_TIER } from './searchTerms.js';
-import { tokenizeText } from './searchText.js';
+import { buildTermMap, findMatches } from './searchMatches.js';
+import { PARTIAL_MATCH_TIER } from './searchTerms.js';
 
-const DEFAULT_RESULT_LIMIT = 30;
-const MAX_QUERY_WORD_COUNT = 12;
-const MIN_TYPO_WORD_LENGTH = 4;
+export const DEFAULT_RESULT_LIMIT = 30;
+
+/** Added to a rank before the match penalty multiplies it, so that the first few ranks count almost equally. */
 const RANK_OFFSET = 10;
-const WORD_MASK_WIDTH = 31;
 
-function buildPostings(speciesList) {
-  const postingsByTerm = new Map();
-  speciesList.forEach((species, speciesIndex) => {
-    extractTerms(species, (term, termType, wordIndex) => {
-      const posting = { speciesIndex, termType, wordMask: 1 << (wordIndex % WORD_MASK_WIDTH) };
-      const postings = postingsByTerm.get(term);
-      if (postings) postings.push(posting);
-      else postingsByTerm.set(term, [posting]);
-    });
-  });
-  return SearchableMap.from(postingsByTerm);
-}
+const SINGLE_LETTER = /^[a-z]$/i;
 
-/** Creates the search index of `speciesList`. The first query builds it, unless `getTerms` was called earlier. */
+/**
+ * Creates the search index of `speciesList`. The work is deferred to the first query; call `prepareTerms` earlier,
+ * such as when the search field gains focus, to keep it out of the first keystroke.
+ */
 export function createSpeciesIndex(speciesList) {
-  let terms;
-  return { speciesList, getTerms: () => (terms ??= buildPostings(speciesList)) };
-}
-
-const findPrefixPostings = (terms, word) => [...terms.atPrefix(word).values()];
-
-function findTypoPostings(terms, word) {
-  const postingLists = findPrefixPostings(terms, word);
-  if (word.length < MIN_TYPO_WORD_LENGTH) return postingLists;
-  for (const [postings] of terms.fuzzyGet(word, 1).values()) postingLists.push(postings);
-  for (let index = 1; index < word.length; index += 1) {
-    const transposedWord = word.slice(0, index - 1) + word[index] + word[index - 1] + word.slice(index + 1);
-    postingLists.push(...findPrefixPostings(terms, transposedWord));
-  }
-  return postingLists;
-}
-
-const countBits = (mask) => (mask === 0 ? 0 : 1 + countBits(mask & (mask - 1)));
-
-function findMatches(terms, words, findPostings) {
-  const matches = new Map();
-  words.forEach((word, index) => {
-    for (const postings of findPostings(terms, word)) {
-      for (const { speciesIndex, termType, wordMask } of postings) {
-        let match = matches.get(speciesIndex);
-        if (!match && index === 0) {
-          match = { speciesIndex, tier: PARTIAL_MATCH_TIER, penalty: Infinity, wordMask: 0, wordCount: 0 };
-          matches.set(speciesIndex, match);
-        }
-        if (!match || match.wordCount < index) continue;
-        match.wordCount = index + 1;
-        match.wordMask |= wordMask;
-        if (index === 0) match.penalty = Math.min(match.penalty, termType.penalty);
+  const ranksByRanking = new WeakMap();
+  let termMap;
+  return {
+    speciesList,
+    prepareTerms: () => (termMap ??= buildTermMap(speciesList)),
+    /** Returns the position in `rankedSpecies` of each species, by its index in `speciesList`. */
+    getRanks(rankedSpecies) {
+      if (!ranksByRanking.has(rankedSpecies)) {
+        const rankByCode = new Map();
+        rankedSpecies.forEach(({ code }, rank) => rankByCode.set(code, rank));
+        const ranks = speciesList.map(({ code }, index) => rankByCode.get(code) ?? rankByCode.size + index);
+        ranksByRanking.set(rankedSpecies, ranks);
       }
-    }
-  });
-  for (const { speciesIndex, termType } of terms.get(words.join('')) ?? []) {
-    const match = matches.get(speciesIndex);
-    if (match) match.tier = Math.min(match.tier, termType.exactTier);
-  }
-  return [...matches.values()].filter(
-    (match) => match.wordCount === words.length && countBits(match.wordMask) >= words.length,
-  );
+      return ranksByRanking.get(rankedSpecies);
+    },
+  };
 }
 
-/** Returns `searchSpecies(query, limit)`, which lists exact codes first and then the most likely matches. */
+const compareResults = (first, second) =>
+  first.tier - second.tier || first.cost - second.cost || first.rank - second.rank;
+
+/** Returns the first `limit` of `items` in the order of `compare`, without sorting the rest. */
+function selectFirst(items, limit, compare) {
+  const selected = [];
+  for (const item of items) {
+    let index = selected.length;
+    while (index > 0 && compare(item, selected[index - 1]) < 0) index -= 1;
+    if (index >= limit) continue;
+    selected.splice(index, 0, item);
+    if (selected.length > limit) selected.pop();
+  }
+  return selected;
+}
+
+/**
+ * Returns `searchSpecies(query, limit)`. Its results are exact codes, then exact names, then the other matches,
+ * each most likely first according to `rankedSpecies`. Species in `visibleCodes` already have a button, so they
+ * are omitted for an empty query and come last for a single letter; a longer query ignores `visibleCodes`.
+ */
 export function createSpeciesSearch(index, { rankedSpecies, visibleCodes = [] }) {
   const visibleCodeSet = new Set(visibleCodes);
-  let rankByCode;
+  const isVisible = (species) => visibleCodeSet.has(species.code);
+
   return function searchSpecies(query, limit = DEFAULT_RESULT_LIMIT) {
-    const words = tokenizeText(query).slice(0, MAX_QUERY_WORD_COUNT);
-    if (words.length === 0) {
-      return rankedSpecies
-        .slice(0, limit + visibleCodeSet.size)
-        .filter((species) => !visibleCodeSet.has(species.code))
-        .slice(0, limit);
+    const trimmedQuery = query.trim();
+    if (trimmedQuery === '') {
+      const candidates = rankedSpecies.slice(0, limit + visibleCodeSet.size);
+      return candidates.filter((species) => !isVisible(species)).slice(0, limit);
     }
-    rankByCode ??= new Map(rankedSpecies.map((species, rank) => [species.code, rank]));
-    let matches = findMatches(index.getTerms(), words, findPrefixPostings);
-    if (matches.length === 0) matches = findMatches(index.getTerms(), words, findTypoPostings);
-    const isOneLetter = words.join('').length === 1;
-    return matches
-      .map(({ speciesIndex, tier, penalty }) => {
-        const species = index.speciesList[speciesIndex];
-        const isDemoted = isOneLetter && tier === PARTIAL_MATCH_TIER && visibleCodeSet.has(species.code);
-        const cost = (rankByCode.get(species.code) + RANK_OFFSET) * penalty;
-        return { species, tier: tier + Number(isDemoted), cost };
-      })
-      .sort((first, second) => first.tier - second.tier || first.cost - second.cost)
-      .slice(0, limit)
-      .map((match) => match.species);
+    const ranks = index.getRanks(rankedSpecies);
+    const demotesVisible = SINGLE_LETTER.test(trimmedQuery);
+    const results = findMatches(index.prepareTerms(), trimmedQuery).map(({ speciesIndex, tier, penalty }) => {
+      const species = index.speciesList[speciesIndex];
+      const rank = ranks[speciesIndex];
+      if (tier < PARTIAL_MATCH_TIER) return { species, tier, cost: 0, rank };
+      const demotion = demotesVisible && isVisible(species) ? 1 : 0;
+      return { species, tier: tier + demotion, cost: (rank + RANK_OFFSET) * penalty, rank };
+    });
+    return selectFirst(results, limit, compareResults).map((result) => result.species);
   };
 }

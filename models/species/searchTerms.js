@@ -1,73 +1,79 @@
-import { tokenizeText } from './searchText.js';
+import { normalizeText, tokenizeText } from './searchText.js';
 
 /** The tier of a match that is not the whole of a code or a name. Lower tiers come first. */
 export const PARTIAL_MATCH_TIER = 5;
 
 /**
  * `exactTier` applies when the whole query equals the term. Within a tier, `penalty` multiplies a species'
- * likelihood rank: observers mostly type the start of a code, of a name or of a group name ("sparrow").
+ * likelihood rank: observers mostly type the start of a code, of a common name or of a group name ("sparrow").
  */
-const TERM_TYPES = {
-  code: { exactTier: 0, penalty: 1 },
-  aliasCode: { exactTier: 1, penalty: 2 },
-  commonName: { exactTier: 2, penalty: 1 },
-  otherName: { exactTier: 2, penalty: 16 },
-  groupName: { exactTier: 3, penalty: 2 },
-  shortGroupName: { exactTier: PARTIAL_MATCH_TIER, penalty: 2 },
-  scientificCode: { exactTier: 4, penalty: 16 },
-  commonWord: { exactTier: PARTIAL_MATCH_TIER, penalty: 8 },
-  otherWord: { exactTier: PARTIAL_MATCH_TIER, penalty: 32 },
+export const TERM_TYPES = {
+  code: { exactTier: 0, penalty: 1, isCode: true },
+  aliasCode: { exactTier: 1, penalty: 2, isCode: true },
+  commonName: { exactTier: 2, penalty: 1, isCode: false },
+  otherName: { exactTier: 2, penalty: 16, isCode: false },
+  groupName: { exactTier: 3, penalty: 2, isCode: false },
+  scientificCode: { exactTier: 4, penalty: 16, isCode: true },
+  shortGroupName: { exactTier: PARTIAL_MATCH_TIER, penalty: 2, isCode: false },
+  commonWord: { exactTier: PARTIAL_MATCH_TIER, penalty: 8, isCode: false },
+  otherWord: { exactTier: PARTIAL_MATCH_TIER, penalty: 32, isCode: false },
 };
 
 /** A shorter group name ("Tit") is too often the start of another word ("Titmouse") to take precedence. */
 const MIN_GROUP_NAME_LENGTH = 4;
 
-/** Thai, kana, Han and decomposed Hangul: scripts that write a bird's name without spaces. */
+/** Thai, decomposed Hangul, kana and Han: scripts that write a species name without spaces. */
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff]/;
 const ELIDED_ARTICLE = /(?:^|\s)[dl]['’](\S+)/i;
+const UPPER_CASE_CODE = /^[A-Z\d]+$/;
+const QUALIFIER = /\s\(.*$/;
+
+function getCommonWordTypes(commonName, words) {
+  // The group name of "Dark-eyed Junco (Oregon)" is "Junco".
+  const baseWords = QUALIFIER.test(commonName) ? tokenizeText(commonName.replace(QUALIFIER, '')) : words;
+  return words.map((word, index) => {
+    if (index !== baseWords.length - 1) return TERM_TYPES.commonWord;
+    return word.length < MIN_GROUP_NAME_LENGTH ? TERM_TYPES.shortGroupName : TERM_TYPES.groupName;
+  });
+}
 
 /**
- * Calls `addTerm(term, termType, wordIndex)` for each search term of `species`. Terms that start at the same
- * word of a name share `wordIndex`; the code counts as the first word of the common name.
+ * Calls `addTerm(term, termType, wordIndex)` for each search term of `species`. `wordIndex` numbers the words of
+ * all its names, common name first; terms that start at the same word share it, and the code has index 0.
  */
 export function extractTerms(species, addTerm) {
   let wordCount = 0;
 
-  // Each word is indexed together with the rest of its name, so "bluejay" and "screechowl" are prefixes too.
-  function addName(name, words, nameType, getWordType) {
-    words.forEach((word, index) => {
-      const wordIndex = wordCount + index;
-      addTerm(word, getWordType(word, index), wordIndex);
-      if (index === 0) addTerm(words.join(''), nameType, wordIndex);
-      else if (nameType === TERM_TYPES.commonName && index < words.length - 1) {
-        addTerm(words.slice(index).join(''), TERM_TYPES.commonWord, wordIndex);
-      }
-      if (!UNSPACED_SCRIPT.test(word)) return;
+  function addName(name, words, nameType, wordTypes = []) {
+    addTerm(words.join(''), nameType, wordCount);
+    for (const [index, word] of words.entries()) {
+      addTerm(word, wordTypes[index] ?? TERM_TYPES.otherWord, wordCount++);
+      if (!UNSPACED_SCRIPT.test(word)) continue;
       for (let offset = 1; offset < word.length; offset += 1) {
-        addTerm(word.slice(offset), TERM_TYPES.otherWord, wordIndex + offset);
+        addTerm(word.slice(offset), TERM_TYPES.commonWord, wordCount++);
       }
-    });
-    wordCount += words.length;
-    const [elidedWord] = tokenizeText(ELIDED_ARTICLE.exec(name)?.[1] ?? '');
-    if (elidedWord) addTerm(elidedWord, TERM_TYPES.otherWord, wordCount++);
+    }
+    const elision = ELIDED_ARTICLE.exec(name);
+    if (elision) addTerm(normalizeText(elision[1]), TERM_TYPES.otherWord, wordCount++);
   }
 
-  addTerm(tokenizeText(species.code).join(''), TERM_TYPES.code, 0);
+  addTerm(normalizeText(species.code), TERM_TYPES.code, 0);
 
   const commonWords = tokenizeText(species.commonName);
-  addName(species.commonName, commonWords, TERM_TYPES.commonName, (word, index) => {
-    if (index < commonWords.length - 1) return TERM_TYPES.commonWord;
-    return word.length < MIN_GROUP_NAME_LENGTH ? TERM_TYPES.shortGroupName : TERM_TYPES.groupName;
-  });
+  const commonWordTypes = getCommonWordTypes(species.commonName, commonWords);
+  addName(species.commonName, commonWords, TERM_TYPES.commonName, commonWordTypes);
+  // A compound group name is often typed as one word: "screechowl".
+  if (commonWords.length > 2) {
+    addTerm(commonWords.slice(-2).join(''), TERM_TYPES.commonWord, commonWords.length - 2);
+  }
 
   const scientificWords = tokenizeText(species.scientificName);
   const [genus, epithet] = scientificWords;
   if (epithet) addTerm(genus.slice(0, 3) + epithet.slice(0, 3), TERM_TYPES.scientificCode, wordCount);
-  addName(species.scientificName, scientificWords, TERM_TYPES.otherName, () => TERM_TYPES.otherWord);
+  addName(species.scientificName, scientificWords, TERM_TYPES.otherName);
 
-  for (const alias of species.aliases) {
-    const words = tokenizeText(alias);
-    const nameType = words.length === 1 ? TERM_TYPES.aliasCode : TERM_TYPES.otherName;
-    addName(alias, words, nameType, () => TERM_TYPES.otherWord);
+  for (const alias of species.aliases ?? []) {
+    if (!alias.includes(' ')) addTerm(normalizeText(alias), TERM_TYPES.aliasCode, wordCount);
+    if (!UPPER_CASE_CODE.test(alias)) addName(alias, tokenizeText(alias), TERM_TYPES.otherName);
   }
 }

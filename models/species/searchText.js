@@ -7,7 +7,8 @@ const NON_ASCII_CHARACTER = /[^ -~]/;
 const LETTER_REPLACEMENTS = { æ: 'ae', œ: 'oe', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', ς: 'σ' };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-function normalizeText(text) {
+/** Returns `text` in lower case, without accents or apostrophes. */
+export function normalizeText(text) {
   const lowerCaseText = text.toLowerCase().replace(APOSTROPHES, '');
   if (!NON_ASCII_CHARACTER.test(lowerCaseText)) return lowerCaseText;
   // NFKD is reported to crash React Native on Android.
@@ -17,5 +18,5 @@ function normalizeText(text) {
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]);
 }
 
-/** Splits a name or a query into lower-case words without accents or apostrophes. */
+/** Splits a name or a query into normalized words. */
 export const tokenizeText = (text) => normalizeText(text).split(WORD_SEPARATORS).filter(Boolean);
