@@ -1,7 +1,18 @@
 import { startFaultProxy } from '../servers/faultProxy.js';
-import { FIREBASE_PROJECT_ID, getPorts, HOST } from './addresses.js';
+import { getProviderEnvironment, writeEmulatorSecret } from '../servers/provider/functionsConfiguration.js';
+import { startProvider } from '../servers/provider/index.js';
+import { FIREBASE_PROJECT_ID, getOrigin, getPorts, HOST } from './addresses.js';
 import { startEmulators } from './emulators.js';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites.js';
+
+const getFunctionsEnvironment = (ports) => ({
+  ...getProviderEnvironment(getOrigin(ports.provider)),
+  EXTERNAL_RETURN_URLS: [
+    'pipitpoint://external-link',
+    `${getOrigin(ports.preview)}/external-link`,
+    `http://localhost:${ports.preview}/external-link`,
+  ].join(','),
+});
 
 /**
  * Starts the emulators and the stand-in servers on the default ports plus PORT_OFFSET or `defaultPortOffset`,
@@ -20,6 +31,8 @@ export async function startBackend({ defaultPortOffset, dataDirectory, addCleanu
   });
 
   addCleanup((await startFaultProxy({ port: ports.faultProxy, targetPort: ports.firestore })).close);
-  await startEmulators({ ports, environment: {}, dataDirectory, addCleanup });
+  addCleanup((await startProvider({ port: ports.provider })).close);
+  writeEmulatorSecret();
+  await startEmulators({ ports, environment: getFunctionsEnvironment(ports), dataDirectory, addCleanup });
   return ports;
 }
