@@ -13,7 +13,7 @@ function createTemplates(projectId, parsedStations) {
   const occurrencesByName = new Map();
   const stations = parsedStations.map(({ routeName, ...station }) => {
     const name = routeName ?? DEFAULT_ROUTE_NAME;
-    const routeId = createStableId(projectId, name);
+    const routeId = createStableId(projectId, name.toLowerCase());
     routesById.set(routeId, { id: routeId, name });
     const nameKey = `${routeId}:${station.name.toLowerCase()}`;
     occurrencesByName.set(nameKey, (occurrencesByName.get(nameKey) ?? 0) + 1);

@@ -2,8 +2,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 
 const ID_NAMESPACE = '3d0f6c1e-8a57-4b6e-9c42-5b1f7e2a90d4';
 
-export const createStableId = (...parts) =>
-  createNameBasedUuid(JSON.stringify(parts).toLowerCase(), ID_NAMESPACE);
+export const createStableId = (...parts) => createNameBasedUuid(JSON.stringify(parts), ID_NAMESPACE);
 
 /**
  * Returns `records` with the ids of the `publishedRecords` that they match. Each function of `keyFunctions` pairs
