@@ -159,3 +159,6 @@ export const membershipSchema = z.object({
   downloadedVersion: defaultToNull(z.int()),
   downloadState: z.enum(['none', 'downloading', 'ready', 'outdated', 'failed']),
 });
+
+/** `projects/{projectId}`. */
+export const publishedProjectSchema = z.intersection(projectSchema, publicationSchema);

@@ -1,0 +1,117 @@
+import pLimit from 'p-limit';
+import { v4 as createUuid } from 'uuid';
+import { FORMAT_VERSION } from '../../models/limits.js';
+
+/** AsyncStorage on iOS keeps shorter values in one manifest file that it rewrites on every change. */
+const MIN_VALUE_LENGTH = 1025;
+
+/** AsyncStorage on Android cannot read a row over about 2 MB. */
+const MAX_VALUE_LENGTH = 400000;
+const CHUNK_SEPARATOR = '#';
+const DAMAGED_PREFIX = 'damaged/';
+
+function splitText(text) {
+  const chunks = [];
+  for (let start = 0; start < text.length;) {
+    const endsInsideSurrogatePair = text.codePointAt(start + MAX_VALUE_LENGTH - 1) > 0xffff;
+    const end = start + MAX_VALUE_LENGTH - (endsInsideSurrogatePair ? 1 : 0);
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+/**
+ * JSON records under `v{FORMAT_VERSION}/{namespace}/` in an AsyncStorage-compatible `keyValueStorage`.
+ * Writes run one at a time and each replaces its record atomically: an oversized record is written as new
+ * chunks first and a pointer to them last.
+ */
+export function createRecordStorage({ keyValueStorage, namespace, onDamagedRecord }) {
+  const prefix = `v${FORMAT_VERSION}/${namespace}/`;
+  const enqueue = pLimit(1);
+  const damagedKeys = new Set();
+  let isClosed = false;
+
+  const getItem = (key) => keyValueStorage.getItem(prefix + key);
+  const setItem = (key, text) => keyValueStorage.setItem(prefix + key, text.padEnd(MIN_VALUE_LENGTH));
+
+  async function listItemKeys(keyPrefix) {
+    const itemKeys = await keyValueStorage.getAllKeys();
+    return itemKeys
+      .filter((key) => key.startsWith(prefix + keyPrefix))
+      .map((key) => key.slice(prefix.length));
+  }
+
+  async function removeItems(keys) {
+    for (const key of keys) await keyValueStorage.removeItem(prefix + key);
+  }
+
+  async function readText(key) {
+    const text = await getItem(key);
+    if (!text?.startsWith('{"chunkKeys":')) return text;
+    return (await Promise.all(JSON.parse(text).chunkKeys.map(getItem))).join('');
+  }
+
+  async function writeText(key, text) {
+    if (text.length <= MAX_VALUE_LENGTH) return setItem(key, text);
+    const staleChunkKeys = await listItemKeys(key + CHUNK_SEPARATOR);
+    const chunkKeys = [];
+    for (const chunk of splitText(text)) {
+      chunkKeys.push(key + CHUNK_SEPARATOR + createUuid());
+      await setItem(chunkKeys.at(-1), chunk);
+    }
+    await setItem(key, JSON.stringify({ chunkKeys }));
+    await removeItems(staleChunkKeys);
+  }
+
+  const readDamagedText = (key) => readText(key).catch(() => getItem(key));
+
+  /** Runs `mutate` after every earlier write. A damaged record is copied before it is replaced or removed. */
+  const enqueueMutation = (key, mutate) =>
+    enqueue(async () => {
+      if (isClosed) throw new Error(`Record storage "${namespace}" is closed; key "${key}" was not written`);
+      if (damagedKeys.has(key)) await writeText(DAMAGED_PREFIX + key, await readDamagedText(key));
+      damagedKeys.delete(key);
+      await mutate();
+    });
+
+  const listKeys = async (keyPrefix) =>
+    (await listItemKeys(keyPrefix)).filter((key) => !key.includes(CHUNK_SEPARATOR));
+
+  return {
+    listKeys,
+
+    /** Returns the record parsed by `schema`, or null if it is absent or damaged. A damaged one is kept. */
+    async read(key, schema) {
+      try {
+        const text = await readText(key);
+        return text === null ? null : schema.parse(JSON.parse(text));
+      } catch {
+        damagedKeys.add(key);
+        onDamagedRecord?.(key);
+        return null;
+      }
+    },
+
+    write: (key, record) => enqueueMutation(key, () => writeText(key, JSON.stringify(record))),
+
+    remove: (key) =>
+      enqueueMutation(key, async () => removeItems([key, ...(await listItemKeys(key + CHUNK_SEPARATOR))])),
+
+    /** Returns the stored text of every damaged record and of the records in `additionalKeys`, by key. */
+    async readDamagedRecords(additionalKeys) {
+      const keys = [...damagedKeys, ...additionalKeys, ...(await listKeys(DAMAGED_PREFIX))];
+      const texts = await Promise.all(keys.map((key) => readDamagedText(key).catch(String)));
+      return Object.fromEntries(keys.map((key, index) => [key, texts[index]?.trimEnd()]));
+    },
+
+    /** Completes the queued writes and rejects every later one. */
+    close: () =>
+      enqueue(() => {
+        isClosed = true;
+      }),
+
+    /** Descending key order removes `surveys/` before `stops/` and `memberships/` before `downloads/`. */
+    clear: () => enqueue(async () => removeItems((await listItemKeys('')).sort().reverse())),
+  };
+}
