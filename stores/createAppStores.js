@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createAccountStore } from './createAccountStore.js';
+import { createLocationStore } from './createLocationStore.js';
+import { createPreferencesStore } from './createPreferencesStore.js';
+import { createStorageStore } from './createStorageStore.js';
+
+const settingsSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark', 'night']).default('system'),
+  /** The theme that the user chose on the count screen of a survey type that has its own default. */
+  themeBySurveyType: z.record(z.string(), z.string()).default({}),
+  preferGridMap: z.boolean().default(false),
+  headingUp: z.boolean().default(false),
+});
+
+/** The stores that exist whether or not a user is signed in. */
+export function createAppStores(services) {
+  const deviceStorage = createStorageStore(services, 'device');
+  const network = createStore(() => ({ isOnline: true }));
+  const unsubscribeFromNetwork = services.connectivity.subscribe((isOnline) =>
+    network.setState({ isOnline }),
+  );
+  const settings = createPreferencesStore(deviceStorage, 'settings', settingsSchema);
+  const account = createAccountStore({ services, deviceStorage, network });
+  const { clock, haptics, keepAwake, NativeMap } = services;
+
+  return {
+    network,
+    settings,
+    account,
+    location: createLocationStore(services),
+    device: { clock, haptics, keepAwake, NativeMap },
+
+    async load() {
+      await settings.load();
+      await account.load();
+    },
+
+    async stop() {
+      unsubscribeFromNetwork();
+      await account.stop();
+      await deviceStorage.close();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { isRecentFix } from '../models/stopPosition.js';
+
+const ACCESS_CHECK_INTERVAL_MS = 3000;
+const HEADING_STEP_DEGREES = 3;
+
+/**
+ * GPS and compass, which run only while a screen holds them. `access` is `unknown`, `granted`, `coarse`,
+ * `disabled` or `denied`. `fix` is null unless it is recent.
+ */
+export function createLocationStore({ location, clock }) {
+  const store = createStore(() => ({ access: 'unknown', fix: null, heading: null }));
+  const enqueue = pLimit(1);
+  let cancelCheck;
+  let hasRequestedAccess = false;
+
+  function setFix(fix) {
+    if (isRecentFix(fix, clock.now())) store.setState({ fix });
+  }
+
+  function setHeading(degrees) {
+    const heading = (Math.round(degrees / HEADING_STEP_DEGREES) * HEADING_STEP_DEGREES) % 360;
+    if (heading !== store.getState().heading) store.setState({ heading });
+  }
+
+  const sensors = {
+    fix: { holderCount: 0, subscription: null, subscribe: () => location.watchPosition(setFix) },
+    heading: { holderCount: 0, subscription: null, subscribe: () => location.watchHeading(setHeading) },
+  };
+  const isHeld = () => Object.values(sensors).some((sensor) => sensor.holderCount > 0);
+
+  /** Polls the access state, because switching location on from quick settings raises no event. */
+  async function updateSensors() {
+    cancelCheck?.();
+    if (isHeld()) {
+      const accessRequest = hasRequestedAccess ? location.getAccess() : location.requestAccess();
+      hasRequestedAccess = true;
+      store.setState({ access: await accessRequest.catch(() => 'disabled') });
+    }
+    for (const [stateKey, sensor] of Object.entries(sensors)) {
+      if (sensor.holderCount > 0 && store.getState().access === 'granted') {
+        sensor.subscription ??= await sensor.subscribe().catch(() => null);
+      } else {
+        sensor.subscription?.remove();
+        sensor.subscription = null;
+        store.setState({ [stateKey]: null });
+      }
+    }
+    if (!isRecentFix(store.getState().fix, clock.now())) store.setState({ fix: null });
+    if (isHeld()) cancelCheck = clock.setTimeout(() => enqueue(updateSensors), ACCESS_CHECK_INTERVAL_MS);
+  }
+
+  function addHolders(stateKey, count) {
+    sensors[stateKey].holderCount += count;
+    enqueue(updateSensors);
+  }
+
+  return {
+    ...store,
+
+    /** Starts the sensor that provides `stateKey` (`fix` or `heading`). Returns a function that releases it. */
+    acquireSensor(stateKey) {
+      addHolders(stateKey, 1);
+      return () => addHolders(stateKey, -1);
+    },
+  };
+}
