@@ -42,6 +42,7 @@ function postChecklist(context, checklist, deadline) {
 
 /** Posts each counted stop that has not been sent. A refused stop does not prevent the later ones. */
 async function postRemainingStops(context, run, deadline) {
+  if (!context.provider) throw new ProviderError('unavailable', 'No external provider is configured');
   const stops = (await run.surveyRef.collection('stops').orderBy('order').get()).docs
     .map((snapshot) => snapshot.data())
     .filter((stop) => !stop.skipped && !run.sentStopIds.includes(stop.id));

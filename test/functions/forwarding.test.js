@@ -221,6 +221,12 @@ describe('a retry request', () => {
     expect((await getRetryRequestsRef(survey.ref).get()).size).toBe(0);
   });
 
+  test('fails if the provider is removed from the configuration before the run', async () => {
+    const survey = await user.createSurvey();
+    await survey.requestRetry();
+    expect(await survey.deliverEvent({ ...context, provider: null })).toMatchObject(UNAVAILABLE);
+  });
+
   test('requires a link', async () => {
     await user.control.setMode('refuse');
     const survey = await user.createSurvey();
