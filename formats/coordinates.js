@@ -1,5 +1,6 @@
 import { parseDecimal } from '../models/parseDecimal.js';
 import { latitudeSchema, longitudeSchema } from '../models/primitiveSchemas.js';
+import { parseNumber } from './cellValues.js';
 import { quoteValue } from './textFile.js';
 
 const AXES = {
@@ -27,7 +28,7 @@ const SEXAGESIMAL_PATTERN =
 
 function parseAngle(text) {
   const [, sign, degrees, minutes, seconds = '0'] = SEXAGESIMAL_PATTERN.exec(text) ?? [];
-  if (!degrees) return parseDecimal(text.replace(/ ?[°º]$/, ''));
+  if (!degrees) return parseNumber(text.replace(/ ?[°º]$/, ''));
   if (parseDecimal(minutes) >= 60 || parseDecimal(seconds) >= 60) return NaN;
   const magnitude = Number(degrees) + parseDecimal(minutes) / 60 + parseDecimal(seconds) / 3600;
   return Number((sign ? -magnitude : magnitude).toFixed(7));

@@ -1,5 +1,5 @@
-import { parseDecimal } from '../models/parseDecimal.js';
 import { observationSchema } from '../models/surveySchema.js';
+import { getSeparatorHint, parseNumber, parseWholeNumber } from './cellValues.js';
 import { getHeaderKey, readCsvTable } from './csvReader.js';
 import { parseTextFile, quoteValue } from './textFile.js';
 
@@ -29,12 +29,12 @@ const convertToLowerCase = (text) => text.toLowerCase();
 
 const VALUE_PARSERS = {
   speciesCode: String,
-  count: parseDecimal,
+  count: parseWholeNumber,
   detection: convertToLowerCase,
-  distanceBand: allowEmpty(parseDecimal),
-  lat: allowEmpty(parseDecimal),
-  lng: allowEmpty(parseDecimal),
-  minuteOfCount: parseDecimal,
+  distanceBand: allowEmpty(parseWholeNumber),
+  lat: allowEmpty(parseNumber),
+  lng: allowEmpty(parseNumber),
+  minuteOfCount: parseWholeNumber,
   phaseId: allowEmpty(String),
   repeatPhaseIds: (text) => text.split(/ ?\| ?/).filter(Boolean),
   breedingCode: allowEmpty(String),
@@ -61,12 +61,9 @@ function parseChange({ field: fieldText, newValue }) {
     if (/^(|NA|true|yes|1)$/i.test(newValue)) return { field, value: null };
     return { message: `newValue must be empty to retract a record, not ${quoteValue(newValue)}.` };
   }
-  if (field === 'count' && /[.,]\d{3}$/.test(newValue)) {
-    return { message: `count ${quoteValue(newValue)}: Write the number without a separator.` };
-  }
   const { data, error } = observationSchema.shape[field].safeParse(VALUE_PARSERS[field](newValue));
   return error
-    ? { message: `${field} ${quoteValue(newValue)}: ${error.issues[0].message}` }
+    ? { message: `${field} ${quoteValue(newValue)}: ${error.issues[0].message}${getSeparatorHint(newValue)}` }
     : { field, value: data };
 }
 

@@ -95,6 +95,3 @@ export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
   const isIgnored = (cell, index) => cell !== '' && !header.matches.some((match) => match.index === index);
   return { records, problems, ignoredHeaders: headerCells.filter(isIgnored) };
 }
-
-/** True for an empty cell and for the markers that R, databases and people write for a missing value. */
-export const isMissingValue = (text = '') => /^(|NA|#?[Nn]\/[Aa]|NULL|null|NaN|[-–—])$/.test(text);

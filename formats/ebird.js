@@ -36,10 +36,10 @@ function reserveLocationName(name, stop, usedKeys) {
   }
 }
 
-/** The distance is recorded per survey, so several counted stops share it equally. */
+/** The distance covers the whole survey, so it describes a stop only if no other was counted. */
 function getDistanceMiles({ effortType, travelDistanceM }, countedStopCount) {
-  if (effortType !== 'traveling' || travelDistanceM === null) return null;
-  return Number((travelDistanceM / countedStopCount / METRES_PER_MILE).toFixed(3));
+  if (effortType !== 'traveling' || travelDistanceM === null || countedStopCount > 1) return null;
+  return Number((travelDistanceM / METRES_PER_MILE).toFixed(3));
 }
 
 function getSpeciesCells({ species, individualCount, observations }, protocol) {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../models/limits.js';
-import { parseDecimal } from '../models/parseDecimal.js';
 import { speciesSchema } from '../models/projectSchema.js';
-import { isMissingValue, readCsvTable } from './csvReader.js';
+import { getSeparatorHint, isMissingValue, parseNumber, parseWholeNumber } from './cellValues.js';
+import { readCsvTable } from './csvReader.js';
 import { parseTextFile, quoteValue } from './textFile.js';
 
 const TABLE = {
@@ -32,14 +32,10 @@ const TABLE = {
 };
 
 const getOptionalText = (text) => (isMissingValue(text) ? '' : text);
-const parseOptionalNumber = (text) => (isMissingValue(text) ? null : parseDecimal(text));
+const parseOptionalNumber = (text, parseText) => (isMissingValue(text) ? null : parseText(text));
 
-/** A spreadsheet saves a proportion as it displays it: 0.25, 25% or 2.5E-01. */
-function parseProportion(text) {
-  if (isMissingValue(text)) return null;
-  const [, mantissa, exponent = '0'] = /^(.*?)(?:e([+-]?\d+))?$/i.exec(text.replace(/%$/, 'e-2'));
-  return Number((parseDecimal(mantissa) * 10 ** Number(exponent)).toPrecision(15));
-}
+/** A spreadsheet saves a proportion as it displays it: 0.25 or 25%. */
+const parseProportion = (text) => parseNumber(text.replace(/%$/, 'e-2'));
 
 /** Parses species.csv into `{species, problems, ignoredHeaders}`. Row order is `sortOrder`. */
 export function parseSpeciesFile(bytes) {
@@ -57,11 +53,12 @@ export function parseSpeciesFile(bytes) {
       aliases: getOptionalText(values.aliases)
         .split('|')
         .filter((alias) => alias.trim() !== ''),
-      detectionFrequency: parseProportion(values.detectionFrequency),
-      maxExpectedCount: parseOptionalNumber(values.maxExpectedCount),
+      detectionFrequency: parseOptionalNumber(values.detectionFrequency, parseProportion),
+      maxExpectedCount: parseOptionalNumber(values.maxExpectedCount, parseWholeNumber),
     });
     for (const { path, message } of error?.issues ?? []) {
-      problems.push({ row, message: `${path[0]} ${quoteValue(values[path[0]])}: ${message}` });
+      const text = values[path[0]];
+      problems.push({ row, message: `${path[0]} ${quoteValue(text)}: ${message}${getSeparatorHint(text)}` });
     }
     const codeKey = values.code.toUpperCase();
     if (rowsByCode.has(codeKey)) {

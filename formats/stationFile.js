@@ -1,7 +1,6 @@
-import { parseDecimal } from '../models/parseDecimal.js';
 import { nameSchema } from '../models/primitiveSchemas.js';
+import { getSeparatorHint, isMissingValue, parseWholeNumber } from './cellValues.js';
 import { parseCoordinate } from './coordinates.js';
-import { isMissingValue } from './csvReader.js';
 import { readCsvStations, readXmlStations } from './stationRecords.js';
 import { parseTextFile, quoteValue } from './textFile.js';
 
@@ -12,13 +11,14 @@ const getNameMessage = (name) => name && nameSchema.safeParse(name).error?.issue
 function parseStation(values) {
   const lat = parseCoordinate(values.lat, 'lat');
   const lng = parseCoordinate(values.lng, 'lng');
-  const order = isMissingValue(values.order) ? null : parseDecimal(values.order);
+  const order = isMissingValue(values.order) ? null : parseWholeNumber(values.order);
   const isValidOrder = order === null || (Number.isInteger(order) && order >= 0 && order <= MAX_ORDER);
   const messages = [
     lat.message,
     lng.message,
     lat.value === 0 && lng.value === 0 && 'The position is 0, 0, which usually means that it is missing.',
-    !isValidOrder && `The order ${quoteValue(values.order)} must be a whole number, such as 3.`,
+    !isValidOrder &&
+      `The order ${quoteValue(values.order)} must be a whole number, such as 3.${getSeparatorHint(values.order)}`,
     getNameMessage(values.name),
     getNameMessage(values.route),
   ].filter(Boolean);
