@@ -17,16 +17,19 @@ async function readProjectSpecies(firestore, projectId) {
   return docs.map((document) => speciesSnapshotSchema.parse(document.data()));
 }
 
-async function readSurveyPlan(surveySnapshot, context, runQuery = (query) => query.get()) {
-  const readCollection = async (name) => (await runQuery(surveySnapshot.ref.collection(name))).docs;
-  const auditSnapshots = surveySnapshot.get('correctedAt') ? await readCollection('corrections') : [];
+const getAuditRecords = ({ docs }) => docs.map((snapshot) => snapshot.data());
+
+/** Returns null if the survey no longer exists. */
+async function planInTransaction(transaction, surveyReference, context) {
+  const survey = await transaction.get(surveyReference);
+  if (!survey.exists) return null;
   const plan = planSurveyCorrections({
     ...context,
-    surveyDocument: decodeSnapshot(surveySnapshot),
-    stopDocuments: (await readCollection('stops')).map(decodeSnapshot),
-    auditRecords: auditSnapshots.map((snapshot) => snapshot.data()),
+    surveyDocument: decodeSnapshot(survey),
+    stopDocuments: (await transaction.get(surveyReference.collection('stops'))).docs.map(decodeSnapshot),
+    auditRecords: getAuditRecords(await transaction.get(surveyReference.collection('corrections'))),
   });
-  return { ...plan, surveyReference: surveySnapshot.ref };
+  return { ...plan, survey };
 }
 
 function findProblems(corrections, outcomes) {
@@ -49,12 +52,12 @@ const isChanged = ({ status }) => status === 'changed';
 /** Plans again inside the transaction, so that a concurrent correction or account deletion is not overwritten. */
 const commitSurvey = (firestore, surveyReference, context) =>
   firestore.runTransaction(async (transaction) => {
-    const survey = await transaction.get(surveyReference);
-    const plan = survey.exists && (await readSurveyPlan(survey, context, (query) => transaction.get(query)));
+    const plan = await planInTransaction(transaction, surveyReference, context);
     if (!plan || plan.outcomes.some(({ status }) => status === 'invalid')) {
       throw new PortalError(`${surveyReference.path} changed after validation. Run the command again.`);
     }
     if (plan.stopUpdates.length === 0) return;
+    const { survey } = plan;
     // Phones compare correctedAt with the value that they hold, so it must differ from the previous one.
     const correctedAt = formatInstant(Math.max(Date.now(), (Date.parse(survey.get('correctedAt')) || 0) + 1));
     transaction.update(surveyReference, { summary: plan.summary, correctedAt });
@@ -91,9 +94,14 @@ export async function correctProject(firestore, { projectId, bytes, from, to, dr
   const outcomes = [];
   const changedSurveys = [];
   // Observations are embedded and exempt from indexing, so they are located by a scan.
-  for await (const plan of readSurveys(query, (snapshot) => readSurveyPlan(snapshot, context))) {
+  for await (const documents of readSurveys(query)) {
+    const { path, data } = documents.surveyDocument;
+    const auditRecords = data.correctedAt
+      ? getAuditRecords(await firestore.collection(`${path}/corrections`).get())
+      : [];
+    const plan = planSurveyCorrections({ ...context, ...documents, auditRecords });
     outcomes.push(...plan.outcomes);
-    if (plan.stopUpdates.length > 0) changedSurveys.push(plan.surveyReference);
+    if (plan.stopUpdates.length > 0) changedSurveys.push(firestore.doc(path));
   }
   const problems = [...fileProblems, ...findProblems(corrections, outcomes)].sort(
     (left, right) => left.row - right.row,

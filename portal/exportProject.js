@@ -4,7 +4,7 @@ import { createDarwinCoreWriter } from './export/darwinCoreExport.js';
 import { createGeoJsonWriter } from './export/geoJsonExport.js';
 import { writeStagedOutput } from './export/stagedOutput.js';
 import { PortalError } from './PortalError.js';
-import { createSurveyQuery, decodeSnapshot, readProject, readSurveys } from './surveyQueries.js';
+import { createSurveyQuery, readProject, readSurveys } from './surveyQueries.js';
 
 /** A writer is `{writeChecklist(checklist), finishFiles()}`; the latter returns the files to rename. */
 const EXPORT_FORMATS = {
@@ -16,11 +16,6 @@ const EXPORT_FORMATS = {
 export const EXPORT_FORMAT_NAMES = Object.keys(EXPORT_FORMATS);
 
 const SUMMED_COUNTS = ['stopCount', 'skippedStopCount', 'observationCount', 'individualCount'];
-
-async function readChecklist(surveySnapshot) {
-  const stops = await surveySnapshot.ref.collection('stops').get();
-  return validateChecklist(decodeSnapshot(surveySnapshot), stops.docs.map(decodeSnapshot));
-}
 
 /**
  * Writes the surveys with `from <= date <= to` to `outputPath`: a directory for csv, a file otherwise. Returns
@@ -47,7 +42,8 @@ export async function exportProject(
   await writeStagedOutput({ outputPath, isDirectory }, async (getStagingPath) => {
     const writer = createWriter({ outputPath, getStagingPath, project, publisher, license });
     let completedCount = 0;
-    for await (const { checklist, problems } of readSurveys(query, readChecklist)) {
+    for await (const { surveyDocument, stopDocuments } of readSurveys(query)) {
+      const { checklist, problems } = validateChecklist(surveyDocument, stopDocuments);
       for (const problem of problems) result.problems.push(problem);
       if (checklist) {
         writer.writeChecklist(checklist);
