@@ -43,13 +43,21 @@ function parseDegrees(text, hemispheres) {
   return sign && angle >= 0 ? sign * angle : NaN;
 }
 
-/** Parses the text of one coordinate; `axis` is `lat` or `lng`. Returns `{value}` or `{message}`. */
-export function parseCoordinate(text, axis) {
+/** Matches a column header such as "Longitude (°W)", under which an unsigned number is ambiguous. */
+const NEGATIVE_HEMISPHERE_HEADER = /[([]\s*(°|deg\w*)?\s*(S|W|south|west)\s*[)\]]/i;
+
+/** Parses one coordinate from the column `header`; `axis` is `lat` or `lng`. Returns `{value}` or `{message}`. */
+export function parseCoordinate(text, axis, header = '') {
   const { noun, hemispheres, schema, range, example } = AXES[axis];
   if (text === '') return { message: `The ${noun} is missing.` };
   const value = parseDegrees(text, hemispheres);
-  if (schema.safeParse(value).success) return { value };
   const subject = `The ${noun} ${quoteValue(text)}`;
+  if (value > 0 && NEGATIVE_HEMISPHERE_HEADER.test(header)) {
+    return {
+      message: `${subject} is in the column ${quoteValue(header)}. Write south and west with a minus sign.`,
+    };
+  }
+  if (schema.safeParse(value).success) return { value };
   if (Number.isNaN(value))
     return { message: `${subject} can't be read. Use decimal degrees, such as ${example}.` };
   if (Math.abs(value) > PROJECTED_THRESHOLD) {

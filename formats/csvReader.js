@@ -3,7 +3,7 @@ import { normalizeText, quoteValue, rejectFile } from './textFile.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 50;
-const HEADER_SEARCH_LENGTH = 65536;
+const MAX_HEADER_LENGTH = 8192;
 
 /** Ignores letter case, accents, punctuation and a unit in brackets: "Latitude (°N)" gives "latitude". */
 export const getHeaderKey = (text) =>
@@ -28,16 +28,20 @@ function matchColumns(cells, columns) {
 /** Returns the delimiter and the row that match the most required columns, then the most columns. */
 function findHeader(text, columns) {
   let header = { score: 0, matches: [] };
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse(text.slice(0, HEADER_SEARCH_LENGTH), {
-      delimiter,
-      preview: HEADER_SEARCH_ROWS,
-    });
-    for (const [index, cells] of data.entries()) {
+  let offset = 0;
+  // Parsing restarts at each line, so that a quotation mark in a title cannot absorb the header.
+  for (const [index, line] of text.split('\n', HEADER_SEARCH_ROWS).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [cells = []] = Papa.parse(text.slice(offset, offset + MAX_HEADER_LENGTH), {
+        delimiter,
+        newline: '\n',
+        preview: 1,
+      }).data;
       const matches = matchColumns(cells, columns);
       const score = matches.reduce((sum, match) => sum + (match.required ? 100 : 1), 0);
-      if (score > header.score) header = { score, matches, delimiter, cells, row: index + 1 };
+      if (score > header.score) header = { score, matches, delimiter, cells, offset, row: index + 1 };
     }
+    offset += line.length + 1;
   }
   return header;
 }
@@ -55,8 +59,9 @@ function findHeaderProblem({ matches, cells }, columns) {
 
 /**
  * Reads a table as a spreadsheet saves it. `columns` maps each field to `{headers, required?, label?}`, with
- * `headers` as `getHeaderKey` results in order of preference. Returns `{records, problems, ignoredHeaders}`. A
- * record is `{row, values}`: its row number in a spreadsheet, and the text of each column that the file has.
+ * `headers` as `getHeaderKey` results in order of preference. Returns `records`, `problems`, the `headers`
+ * found for each field, and `ignoredHeaders`. A record is `{row, values}`: its row number in a spreadsheet, and
+ * the text of each field that the file has.
  */
 export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
   const text = fileText.replace(/\r*\n|\r/g, '\n');
@@ -68,13 +73,13 @@ export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
   const records = [];
   const problems = [];
   const exceedsLimit = () => records.length + problems.length > maxRecords;
-  let row = 0;
-  Papa.parse(text, {
+  let row = header.row - 1;
+  Papa.parse(text.slice(header.offset), {
     delimiter: header.delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
       row += 1;
-      if (row <= header.row || data.every((cell) => cell.trim() === '')) return;
+      if (row === header.row || data.every((cell) => cell.trim() === '')) return;
       const cells = data.map(normalizeText);
       // Concatenated files repeat the header.
       if (header.matches.every(({ index }) => cells[index] === headerCells[index])) return;
@@ -93,5 +98,6 @@ export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
   });
   if (exceedsLimit()) return rejectFile(limitMessage);
   const isIgnored = (cell, index) => cell !== '' && !header.matches.some((match) => match.index === index);
-  return { records, problems, ignoredHeaders: headerCells.filter(isIgnored) };
+  const headers = Object.fromEntries(header.matches.map(({ field, index }) => [field, headerCells[index]]));
+  return { records, problems, headers, ignoredHeaders: headerCells.filter(isIgnored) };
 }

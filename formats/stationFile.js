@@ -8,9 +8,9 @@ const MAX_ORDER = 1000000;
 
 const getNameMessage = (name) => name && nameSchema.safeParse(name).error?.issues[0].message;
 
-function parseStation(values) {
-  const lat = parseCoordinate(values.lat, 'lat');
-  const lng = parseCoordinate(values.lng, 'lng');
+function parseStation(values, headers) {
+  const lat = parseCoordinate(values.lat, 'lat', headers?.lat);
+  const lng = parseCoordinate(values.lng, 'lng', headers?.lng);
   const order = isMissingValue(values.order) ? null : parseWholeNumber(values.order);
   const isValidOrder = order === null || (Number.isInteger(order) && order >= 0 && order <= MAX_ORDER);
   const messages = [
@@ -63,12 +63,12 @@ function groupByRoute(stations) {
  * problem's `row` is the spreadsheet row, the point's number in a GPX or KML file, or null for the whole file.
  */
 export function parseStationFile({ fileName, bytes }) {
-  const { records, problems } = parseTextFile(bytes, (text) => {
+  const { records, problems, headers } = parseTextFile(bytes, (text) => {
     const isXml = /\.(gpx|kml)$/i.test(fileName) || text.trimStart().startsWith('<');
     return isXml ? readXmlStations(text) : readCsvStations(text);
   });
   const stations = records.map(({ row, values }) => {
-    const { station, messages } = parseStation(values);
+    const { station, messages } = parseStation(values, headers);
     problems.push(...messages.map((message) => ({ row, message })));
     return station;
   });

@@ -63,7 +63,7 @@ export async function readProjectDirectory(directory) {
     const [fileName, ...otherNames] = candidates.filter((name) => /^stations\.(csv|gpx|kml)$/i.test(name));
     if (otherNames.length > 0)
       addProblem(fileName, `Keep one station file; there is also ${otherNames.join(' and ')}.`);
-    if (fileName) return parseFile(fileName, (bytes) => parseStationFile({ fileName, bytes }));
+    if (fileName) return parseFile(fileName.toLowerCase(), (bytes) => parseStationFile({ fileName, bytes }));
     if (candidates.length > 0)
       addProblem(candidates[0], 'Save it as stations.csv, stations.gpx or stations.kml.');
     return {};
