@@ -1,6 +1,6 @@
 import { parseDecimal } from '../models/parseDecimal.js';
 import { latitudeSchema, longitudeSchema } from '../models/primitiveSchemas.js';
-import { parseNumber } from './cellValues.js';
+import { MAX_NUMBER_LENGTH, parseNumber } from './cellValues.js';
 import { quoteValue } from './textFile.js';
 
 const AXES = {
@@ -27,6 +27,7 @@ const SEXAGESIMAL_PATTERN =
   /^([-−]?)(\d{1,3}) ?[°º ] ?([\d.,]+) ?(?:['′’ ] ?(?:([\d.,]+) ?(?:["″”]|'')?)?)?$/;
 
 function parseAngle(text) {
+  if (text.length > MAX_NUMBER_LENGTH) return NaN;
   const [, sign, degrees, minutes, seconds = '0'] = SEXAGESIMAL_PATTERN.exec(text) ?? [];
   if (!degrees) return parseNumber(text.replace(/ ?[°º]$/, ''));
   if (parseDecimal(minutes) >= 60 || parseDecimal(seconds) >= 60) return NaN;

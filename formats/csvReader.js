@@ -64,7 +64,7 @@ function findHeaderProblem({ matches, cells }, columns) {
  * the text of each field that the file has.
  */
 export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
-  const text = fileText.replace(/\r*\n|\r/g, '\n');
+  const text = fileText.replace(/\r{1,2}\n|\r/g, '\n');
   const header = findHeader(text, columns);
   const headerProblem = findHeaderProblem(header, columns);
   if (headerProblem) return rejectFile(headerProblem, header.row);
@@ -77,6 +77,8 @@ export function readCsvTable(fileText, { columns, maxRecords, limitMessage }) {
   Papa.parse(text.slice(header.offset), {
     delimiter: header.delimiter,
     newline: '\n',
+    // Fast mode splits the whole text before the first step, which would delay the limit check.
+    fastMode: false,
     step({ data, errors }, parser) {
       row += 1;
       if (row === header.row || data.every((cell) => cell.trim() === '')) return;
