@@ -6,9 +6,10 @@ import { parseDecimal } from './parseDecimal.js';
 import { latitudeSchema, localDateSchema, longitudeSchema, nameSchema } from './primitiveSchemas.js';
 import { observationSchema, surveyContentSchema } from './surveySchema.js';
 
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 
-const createNumberInputSchema = (numberSchema) => z.string().transform(parseDecimal).pipe(numberSchema);
+export const createNumberInputSchema = (numberSchema) =>
+  z.string().transform(parseDecimal).pipe(numberSchema);
 
 const padNumber = (value) => String(value).padStart(2, '0');
 
@@ -29,18 +30,17 @@ export const createAccountFormSchema = z.object({
   password: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
 });
 
-export const nameFormSchema = z.object({ name: nameSchema });
-
-export const stationFormSchema = z
+export const coordinatesFormSchema = z
   .object({
-    name: nameSchema,
     lat: createNumberInputSchema(latitudeSchema),
     lng: createNumberInputSchema(longitudeSchema),
   })
   .refine(({ lat, lng }) => lat !== 0 || lng !== 0, {
     path: ['lat'],
-    error: "Enter the station's coordinates.",
+    error: '0, 0 is in the ocean. Enter the real coordinates.',
   });
+
+export const stationFormSchema = coordinatesFormSchema.safeExtend({ name: nameSchema });
 
 /** Accepts year, month and day with any separator. Day-first and month-first dates are ambiguous. */
 function normalizeDate(text) {
@@ -61,20 +61,29 @@ export const getLocalStart = (now) => ({ date: format(now, 'yyyy-MM-dd'), startT
 
 export const dateInputSchema = z.string().trim().transform(normalizeDate).pipe(localDateSchema);
 
+export const startFormSchema = z.object({
+  date: dateInputSchema,
+  startTime: z
+    .string()
+    .trim()
+    .transform(normalizeTime)
+    .pipe(z.iso.time({ precision: -1, error: 'Use a time such as 06:30.' })),
+  observers: createNumberInputSchema(surveyContentSchema.shape.observers),
+});
+
 export const createSetupFormSchema = (protocol) =>
-  z.object({
-    date: dateInputSchema,
-    startTime: z
-      .string()
-      .trim()
-      .transform(normalizeTime)
-      .pipe(z.iso.time({ precision: -1, error: 'Use a time such as 06:30.' })),
-    observers: createNumberInputSchema(surveyContentSchema.shape.observers),
-    weather: createFieldValuesSchema(getWeatherFields(protocol)),
-  });
+  startFormSchema.extend({ weather: createFieldValuesSchema(getWeatherFields(protocol)) });
 
 export const observationFormSchema = observationSchema
-  .pick({ detection: true, distanceBand: true, breedingCode: true, sex: true, age: true, comment: true })
+  .pick({
+    detection: true,
+    distanceBand: true,
+    breedingCode: true,
+    sex: true,
+    age: true,
+    repeatPhaseIds: true,
+    comment: true,
+  })
   .extend({ count: createNumberInputSchema(observationSchema.shape.count) });
 
 export const effortFormSchema = z.discriminatedUnion('effortType', [

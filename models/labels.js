@@ -21,6 +21,8 @@ export const joinLabels = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const formatDate = (localDate) => format(parseISO(localDate), 'd MMM yyyy');
 
+export const formatSurveyStart = ({ date, startTime }) => `${formatDate(date)}, ${startTime}`;
+
 export function formatSeason({ seasonStart, seasonEnd }) {
   const isSameYear = seasonStart.slice(0, 4) === seasonEnd.slice(0, 4);
   return `${format(parseISO(seasonStart), isSameYear ? 'd MMM' : 'd MMM yyyy')} – ${formatDate(seasonEnd)}`;
@@ -36,10 +38,24 @@ export function formatDuration(totalSeconds) {
 export const formatDistance = (distanceM) =>
   distanceM < 1000 ? `${distanceM} m` : `${Number((distanceM / 1000).toFixed(distanceM < 10000 ? 2 : 0))} km`;
 
-export const formatDistanceAndBearing = (origin, target) =>
-  `${formatDistance(getDistanceM(origin, target))} ${getCompassPoint(origin, target)} (${getBearing(origin, target)}°)`;
+export function formatDistanceAndBearing(origin, target) {
+  const distanceM = getDistanceM(origin, target);
+  const direction =
+    distanceM > 0 ? ` ${getCompassPoint(origin, target)} (${getBearing(origin, target)}°)` : '';
+  return formatDistance(distanceM) + direction;
+}
 
 export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const formatAccuracy = ({ accuracyM }) =>
+  accuracyM > 0 ? `GPS, accurate to ${formatDistance(accuracyM)}` : 'GPS';
+
+export function formatStopPosition(stop) {
+  const sources = { gps: formatAccuracy(stop), station: "Station's position", map: 'Chosen by you' };
+  return stop.positionSource
+    ? joinLabels(formatCoordinates(stop), sources[stop.positionSource])
+    : 'No position yet';
+}
 
 export const formatMegabytes = (byteCount) =>
   `${Math.max(0.1, byteCount / 1e6).toFixed(byteCount < 1e7 ? 1 : 0)} MB`;

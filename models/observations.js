@@ -122,4 +122,4 @@ export function toggleRepeatPhase(stop, protocol, observationId, now) {
 }
 
 export const isFarPin = (stop, protocol, position) =>
-  getDistanceM(stop, position) > protocol.radiusMeters * 2;
+  hasPosition(stop) && getDistanceM(stop, position) > protocol.radiusMeters * 2;

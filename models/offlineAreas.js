@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getDestination } from './geodesy.js';
+import { formatMegabytes, formatQuantity } from './labels.js';
 import { LIMITS } from './limits.js';
 import { getTileRanges } from './mapProjection.js';
 import { idSchema, nameSchema } from './primitiveSchemas.js';
@@ -8,6 +9,9 @@ import { tileSourceSchema } from './projectSchema.js';
 const MIN_SAVED_ZOOM = 8;
 const MAX_SAVED_ZOOM = 17;
 const ESTIMATED_TILE_BYTES = 20000;
+
+export const AREA_LIMIT_MESSAGE = `You can save up to ${LIMITS.offlineAreas} map areas. Delete one to save another.`;
+export const AREA_SIZE_MESSAGE = `Too large: the limit is ${formatQuantity(LIMITS.tilesPerArea, 'tile')} per area.`;
 
 export const offlineAreaSchema = z.object({
   id: idSchema,
@@ -54,6 +58,12 @@ export function listAreaTiles({ boundsList, tileSource }) {
   return [...tilesByKey.values()];
 }
 
+/** Describes a result of `listAreaTiles`. */
+export const formatAreaEstimate = (tiles) =>
+  tiles
+    ? `${formatQuantity(tiles.length, 'tile')}, about ${formatMegabytes(estimateAreaBytes(tiles.length))}`
+    : AREA_SIZE_MESSAGE;
+
 /** Returns one square per station, wide enough for every pin that needs no confirmation. */
 export function getStationBoundsList(stations, protocol) {
   const marginM = Math.max(500, protocol.radiusMeters * 2);
@@ -63,4 +73,16 @@ export function getStationBoundsList(stations, protocol) {
     south: getDestination(station, marginM, 180).lat,
     west: getDestination(station, marginM, 270).lng,
   }));
+}
+
+/** Returns true if a complete area of `tileSource` contains `position`. */
+export function isPositionSaved(areas, tileSource, { lat, lng }) {
+  const containsPosition = ({ west, south, east, north }) =>
+    lat >= south && lat <= north && (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east);
+  return areas.some(
+    (area) =>
+      isAreaComplete(area) &&
+      area.tileSource.urlTemplate === tileSource.urlTemplate &&
+      area.boundsList.some(containsPosition),
+  );
 }

@@ -79,7 +79,7 @@ export function mergeServerRecords(localRecords, serverRecords) {
 }
 
 /**
- * Groups a file's stations as `{name, routeId, stations, duplicateCount}` per route. `routeId` is that of the
+ * Groups a file's stations as `{name, routeId, stations}` per route. `routeId` is that of the
  * existing route with the same name, or null. A station that the route already has is a duplicate and is omitted.
  */
 export function planStationImport(routes, parsedStations, defaultRouteName) {
@@ -97,12 +97,10 @@ export function planStationImport(routes, parsedStations, defaultRouteName) {
         routeId: route?.id ?? null,
         identities,
         stations: [],
-        duplicateCount: 0,
       });
     }
     const plan = plansByName.get(key);
-    if (plan.identities.has(getIdentity({ name, lat, lng }))) plan.duplicateCount += 1;
-    else plan.stations.push({ name, lat, lng });
+    if (!plan.identities.has(getIdentity({ name, lat, lng }))) plan.stations.push({ name, lat, lng });
   }
   return [...plansByName.values()].map(({ identities: _identities, ...plan }) => plan);
 }

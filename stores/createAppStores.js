@@ -5,10 +5,13 @@ import { createLocationStore } from './createLocationStore.js';
 import { createPreferencesStore } from './createPreferencesStore.js';
 import { createStorageStore } from './createStorageStore.js';
 
+const themeIdSchema = z.enum(['system', 'light', 'dark', 'night']);
+
 const settingsSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark', 'night']).default('system'),
-  /** The theme that the user chose on the count screen of a survey type that has its own default. */
-  themeBySurveyType: z.record(z.string(), z.string()).default({}),
+  theme: themeIdSchema.default('system'),
+  /** Replaces `theme` while a survey whose type has its own theme is under way. */
+  surveyTheme: themeIdSchema.nullable().default(null),
+  largeText: z.boolean().default(false),
   preferGridMap: z.boolean().default(false),
   headingUp: z.boolean().default(false),
 });

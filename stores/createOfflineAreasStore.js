@@ -2,9 +2,16 @@ import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { formatInteger, formatMegabytes } from '../models/labels.js';
+import { formatMegabytes } from '../models/labels.js';
 import { LIMITS } from '../models/limits.js';
-import { estimateAreaBytes, getTileKey, listAreaTiles, offlineAreaSchema } from '../models/offlineAreas.js';
+import {
+  AREA_LIMIT_MESSAGE,
+  AREA_SIZE_MESSAGE,
+  estimateAreaBytes,
+  getTileKey,
+  listAreaTiles,
+  offlineAreaSchema,
+} from '../models/offlineAreas.js';
 import { parseUserInput, UserFacingError } from '../models/UserFacingError.js';
 import { getErrorMessage } from '../services/errorMessages.js';
 import { createTileCache } from '../services/tiles/createTileCache.js';
@@ -12,9 +19,6 @@ import { downloadTiles } from '../services/tiles/downloadTiles.js';
 
 const STORAGE_KEY = 'offline-areas';
 const TILES_PER_PROGRESS_UPDATE = 10;
-
-export const AREA_LIMIT_MESSAGE = `You can save up to ${LIMITS.offlineAreas} map areas. Delete one to save another.`;
-export const AREA_SIZE_MESSAGE = `This area is over the limit of ${formatInteger(LIMITS.tilesPerArea)} map tiles. Choose a smaller one.`;
 
 /** Saved map areas. `tileRevision` changes whenever the saved tiles have changed. */
 export function createOfflineAreasStore({ services, userId, storage }) {

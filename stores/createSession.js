@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createExternalLinkStore } from './createExternalLinkStore.js';
+import { createExternalLinkActions } from './createExternalLinkActions.js';
 import { createFileActions } from './createFileActions.js';
 import { createOfflineAreasStore } from './createOfflineAreasStore.js';
 import { createPreferencesStore } from './createPreferencesStore.js';
@@ -13,7 +13,7 @@ const userPreferencesSchema = z.object({
   isRestored: z.boolean().default(false),
   favoriteCodesByProjectId: z.record(z.string(), z.array(z.string())).default({}),
   lastSetupByProjectId: z
-    .record(z.string(), z.object({ routeId: z.string().nullable(), observers: z.int() }))
+    .record(z.string(), z.object({ routeId: z.string().nullable(), observers: z.int() }).partial())
     .default({}),
 });
 
@@ -56,10 +56,11 @@ export function createSession({ services, userId, account, network }) {
   const stores = { storage, preferences, projects, stations, surveys };
   const sync = createSyncStore({ ...context, subscribeToCanSync, refreshProfile, stores });
   const offlineAreas = createOfflineAreasStore(context);
-  const externalLink = createExternalLinkStore({ services, refreshProfile });
+  const externalLink = createExternalLinkActions({ services, refreshProfile });
   const files = createFileActions({ services, getUser, stores });
 
   return {
+    userId,
     stores: { ...stores, sync, offlineAreas, externalLink, files },
 
     /** Loads what the first screen needs; its cost does not grow with the number of checklists. */

@@ -159,10 +159,11 @@ export function createStationsStore({ services: { clock }, userId, userApi, stor
     addStation: (projectId, station) =>
       applyChanges(projectId, (routes) => ({ stations: createStations(routes, [station]) })),
 
-    /** Adds the parsed stations of a file in one write. See `planStationImport`. */
-    importStations: (projectId, parsedStations, defaultRouteName) =>
-      applyChanges(projectId, (routes) => {
-        const plans = planStationImport(routes, parsedStations, defaultRouteName).map((plan) => ({
+    /** Adds the parsed stations of a file in one write, as `planStationImport` groups them. Resolves with the route ids. */
+    async importStations(projectId, parsedStations, defaultRouteName) {
+      let plans;
+      await applyChanges(projectId, (routes) => {
+        plans = planStationImport(routes, parsedStations, defaultRouteName).map((plan) => ({
           ...plan,
           id: plan.routeId ?? createUuid(),
         }));
@@ -173,7 +174,9 @@ export function createStationsStore({ services: { clock }, userId, userApi, stor
           routes: plans.filter((plan) => plan.routeId === null),
           stations: createStations(routes, stations),
         };
-      }),
+      });
+      return plans.map((plan) => plan.id);
+    },
 
     updateStation: (projectId, stationId, changes) => editStation(projectId, stationId, () => changes),
 

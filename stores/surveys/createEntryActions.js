@@ -12,10 +12,10 @@ import { parseUserInput, UserFacingError } from '../../models/UserFacingError.js
  * Actions that change one stop, each with exactly one storage write. `stopRef` is `{surveyId, id}`.
  * Each resolves with true once the change is stored, or false if it is held in memory for a retry.
  */
-export function createEntryActions({ editSurvey, getStops, saveStop }) {
+export function createEntryActions({ editSurvey, getStop, getStops, saveStop }) {
   const updateStop = (stopRef, transform) =>
     editSurvey(stopRef.surveyId, ({ protocol }, now) => {
-      const stop = getStops(stopRef.surveyId).find(({ id }) => id === stopRef.id);
+      const stop = getStop(stopRef);
       if (!stop) throw new UserFacingError('That stop no longer exists.');
       const updatedStop = transform(stop, protocol, now);
       if (updatedStop === stop) return true;

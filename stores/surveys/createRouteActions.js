@@ -24,9 +24,7 @@ export async function closeOpenStops({ getStops, saveStop, removeStop }, surveyI
 
 /** Actions that start a survey and move it from stop to stop. The survey is valid after each of their writes. */
 export function createRouteActions(repository, { userId, clock, projects, stations }) {
-  const { editSurvey, getSurvey, getStops, saveStop, saveSurvey, removeStop } = repository;
-
-  const findStop = (stopRef) => getStops(stopRef.surveyId).find(({ id }) => id === stopRef.id);
+  const { editSurvey, getSurvey, getStop, getStops, saveStop, saveSurvey, removeStop } = repository;
 
   const loadRoute = async (projectId, version, routeId) =>
     (await stations.loadRoutes(projectId, version)).find((route) => route.id === routeId);
@@ -92,7 +90,7 @@ export function createRouteActions(repository, { userId, clock, projects, statio
     },
 
     endStop: (stopRef) =>
-      editSurvey(stopRef.surveyId, (_survey, now) => saveStop(lifecycle.endStop(findStop(stopRef), now))),
+      editSurvey(stopRef.surveyId, (_survey, now) => saveStop(lifecycle.endStop(getStop(stopRef), now))),
 
     /** Ends the stop and adds the next one. Does nothing unless `stopRef` is the current stop and has started. */
     startNextStop: (stopRef) =>
@@ -120,14 +118,14 @@ export function createRouteActions(repository, { userId, clock, projects, statio
     skipStop: (stopRef, reason = '') =>
       editSurvey(stopRef.surveyId, async (survey, now) => {
         await saveStop(
-          lifecycle.skipStop(findStop(stopRef), parseUserInput(fieldValueSchema.trim(), reason), now),
+          lifecycle.skipStop(getStop(stopRef), parseUserInput(fieldValueSchema.trim(), reason), now),
         );
         await advanceRoute(survey, now);
       }),
 
     reopenStop: (stopRef) =>
       editSurvey(stopRef.surveyId, async (survey, now) => {
-        const stop = findStop(stopRef);
+        const stop = getStop(stopRef);
         if (lifecycle.isOpen(stop)) return;
         if (!getStops(survey.id).filter(lifecycle.isOpen).every(isWaiting)) {
           throw new UserFacingError('End the stop you are counting before reopening another.');

@@ -26,6 +26,7 @@ export function createSurveyRepository({ storage, clock }) {
 
   const getSurvey = (surveyId) => store.getState().surveys[surveyId];
   const getStops = (surveyId) => store.getState().stopsBySurveyId[surveyId];
+  const getStop = (stopRef) => getStops(stopRef.surveyId).find(({ id }) => id === stopRef.id);
   const listSurveys = () => Object.values(store.getState().surveys);
   const setSurvey = (survey) =>
     store.setState(({ surveys }) => ({ surveys: { ...surveys, [survey.id]: survey } }));
@@ -88,6 +89,7 @@ export function createSurveyRepository({ storage, clock }) {
     readClock,
     getSurvey,
     getStops,
+    getStop,
     listSurveys,
     readStops,
     loadStops,

@@ -1,13 +1,14 @@
-import { createStore } from 'zustand/vanilla';
 import { UserFacingError } from '../models/UserFacingError.js';
 import { getFailureReason } from '../services/errorMessages.js';
 
 /** A prepared authorization must leave this long for the sign-in itself. */
 const MIN_AUTHORIZATION_LIFETIME_MS = 180000;
 
-/** Linking of the external checklist account. `provider` is `{available, name}`, or null until it is known. */
-export function createExternalLinkStore({ services: { functionsApi, authBrowser, clock }, refreshProfile }) {
-  const store = createStore(() => ({ provider: null }));
+/** Linking of the external checklist account. */
+export function createExternalLinkActions({
+  services: { functionsApi, authBrowser, clock },
+  refreshProfile,
+}) {
   const completionsByUrl = new Map();
   let authorization = null;
 
@@ -39,14 +40,16 @@ export function createExternalLinkStore({ services: { functionsApi, authBrowser,
   });
 
   return {
-    ...store,
     stop: unsubscribe,
 
-    /** Fetches the authorization URL ahead of the tap, since a browser blocks a popup that opens too late. */
+    /**
+     * Resolves with `{available, name}`. Also fetches the authorization URL ahead of the tap, since a browser
+     * blocks a popup that opens too late.
+     */
     async loadProvider({ isLinked }) {
       const provider = await functionsApi.getExternalProvider();
       if (provider.available && !isLinked && !isAuthorizationUsable()) await prepareAuthorization();
-      store.setState({ provider });
+      return provider;
     },
 
     async linkAccount() {

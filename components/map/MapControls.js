@@ -1,0 +1,109 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/ThemeContext.js';
+import { CORNER_RADIUS, LARGE_TEXT_SCALE, SPACING, TOUCH_TARGET } from '../../theme/tokens.js';
+import { AppText } from '../AppText.js';
+import { IconButton } from '../Button.js';
+import { Icon } from '../Icon.js';
+import { Stack } from '../Stack.js';
+import { Touchable } from '../Touchable.js';
+
+/** Below this height the zoom buttons would cover the label; pinching still zooms. */
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 190;
+
+function NorthMarker({ bearing, headingUp, onToggle }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label="Turn the map the way I'm facing"
+      aria-checked={headingUp}
+      onPress={onToggle}
+      style={[styles.button, headingUp && styles.activeButton]}
+    >
+      <View style={[styles.needle, { transform: [{ rotate: `${-bearing}deg` }] }]}>
+        <Icon name="caret-up" color="danger" size={18} />
+        <AppText variant="compact" bold allowFontScaling={false} aria-hidden>
+          N
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The context label, buttons and attribution that lie over either renderer. */
+export function MapControls({ height, label, attribution, compass, action, onRecenter, onZoom }) {
+  const styles = useStyles();
+  return (
+    <>
+      {Boolean(label) && (
+        <View style={styles.labelFrame}>
+          <AppText
+            testID="map-label"
+            variant="caption"
+            color="inverseText"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </View>
+      )}
+      {attribution && (
+        <AppText variant="compact" numberOfLines={2} allowFontScaling={false} style={styles.attribution}>
+          {attribution}
+        </AppText>
+      )}
+      <Stack gap="xs" style={styles.topRight}>
+        <IconButton icon="locate" label="Recentre the map" onPress={onRecenter} style={styles.button} />
+        {compass && <NorthMarker {...compass} />}
+        {action && height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && <IconButton {...action} style={styles.button} />}
+      </Stack>
+      {height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
+        <Stack gap="xs" style={styles.bottomLeft}>
+          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(1)} style={styles.button} />
+          <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(-1)} style={styles.button} />
+        </Stack>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  labelFrame: {
+    position: 'absolute',
+    top: SPACING.xs,
+    left: SPACING.xs,
+    right: TOUCH_TARGET + SPACING.sm,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  label: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: CORNER_RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.inverseSurface,
+  },
+  attribution: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    maxWidth: '55%',
+    paddingHorizontal: SPACING.xs,
+    fontSize: 10,
+    lineHeight: 13,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  topRight: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  bottomLeft: { position: 'absolute', bottom: SPACING.xxl, left: SPACING.xs },
+  button: {
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  activeButton: { borderWidth: 3, borderColor: colors.link, backgroundColor: colors.linkSurface },
+  needle: { alignItems: 'center' },
+}));
