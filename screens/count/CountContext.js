@@ -1,0 +1,33 @@
+import { createContext, useContext } from 'react';
+import { createStore, useStore } from 'zustand';
+import { useStop } from '../../stores/hooks.js';
+
+/** `{survey, protocol, stopRef, route, routes, speciesList, view}` of the stop on screen. */
+export const CountContext = createContext(null);
+
+export const useCount = () => useContext(CountContext);
+
+/** Screen state of one stop. It is a store, so that a change re-renders only the parts that select it. */
+export const createViewStore = () =>
+  createStore(() => ({
+    detection: 'heard',
+    isFlyover: false,
+    /** Null selects the most recent observation. */
+    selectedObservationId: null,
+    /** `count`, `detection` or `distanceBand` while its choices are open above the last-entry bar. */
+    quickField: null,
+    isSearching: false,
+    isPlacingStop: false,
+  }));
+
+export const useViewState = (selector) => useStore(useCount().view, selector);
+
+export const useCurrentStop = (selector) => useStop(useCount().stopRef, selector);
+
+/** Returns the observation that a map tap places and that the last-entry bar edits. */
+export function useActiveObservation() {
+  const selectedId = useViewState((state) => state.selectedObservationId);
+  return useCurrentStop(
+    ({ observations }) => observations.find(({ id }) => id === selectedId) ?? observations.at(-1),
+  );
+}

@@ -1,0 +1,85 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SurveyMap } from '../../components/map/SurveyMap.js';
+import { createObservationPin, useStopMapProps } from '../../components/observations/stopMap.js';
+import { getPosition, hasPosition } from '../../models/geodesy.js';
+import { formatDistanceAndBearing } from '../../models/labels.js';
+import { getStopState } from '../../models/stopLifecycle.js';
+import { useNearbyPositions } from '../../stores/hooks.js';
+import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { useActiveObservation, useCount, useCurrentStop, useViewState } from './CountContext.js';
+import { MIN_MAP_HEIGHT } from './countLayout.js';
+import { QuickChoices } from './QuickChoices.js';
+import { useEntryActions } from './useEntryActions.js';
+
+function formatMapLabel({ stop, observation, isPlacingStop, directions }) {
+  if (isPlacingStop) return 'Tap the map where you are standing';
+  if (stop.state === 'waiting')
+    return directions ? `${stop.stationName}: ${directions}` : 'Start the count when you arrive';
+  if (stop.state === 'skipped') return 'Not surveyed';
+  if (!observation) return stop.state === 'ended' ? 'Nothing detected' : 'Tap a species, or drag it here';
+  if (!hasPosition(observation)) return `Tap the map to place ${observation.speciesCode}`;
+  return `${observation.speciesCode}: ${formatDistanceAndBearing(stop, observation)}`;
+}
+
+export function CountMap({ mapRef }) {
+  const { surveys } = useStores();
+  const { protocol, stopRef, routes, view } = useCount();
+  const { placeEntry, selectEntry, showEntries } = useEntryActions();
+  const stop = useCurrentStop((current) => ({
+    ...getPosition(current),
+    stationName: current.stationName,
+    state: getStopState(current),
+  }));
+  const placedObservations = useCurrentStop((current) => current.observations.filter(hasPosition));
+  const observation = useActiveObservation();
+  const expectsFix = useStoreState('location', ({ access }) => access === 'granted' || access === 'unknown');
+  const isPlacingStop = useViewState((state) => state.isPlacingStop) || (!hasPosition(stop) && !expectsFix);
+  const directions = useStoreState(
+    'location',
+    ({ fix }) => stop.state === 'waiting' && stop.stationName && fix && formatDistanceAndBearing(fix, stop),
+  );
+
+  const nearbyPositions = useNearbyPositions(routes);
+  const fallbackPositions = useMemo(() => {
+    const previousStop = surveys.getStops(stopRef.surveyId).findLast(hasPosition);
+    return previousStop ? [previousStop] : nearbyPositions;
+  }, [surveys, stopRef, nearbyPositions]);
+  const pins = useMemo(() => placedObservations.map(createObservationPin), [placedObservations]);
+  const action = useMemo(
+    () => ({ icon: 'list', label: 'Entries at this stop', onPress: showEntries }),
+    [showEntries],
+  );
+
+  async function handlePress(position) {
+    view.setState({ isPlacingStop: false, quickField: null });
+    if (isPlacingStop) await surveys.setStopPosition(stopRef, position, 'map');
+    else if (observation) await placeEntry(observation.id, position);
+  }
+
+  function handlePinDragEnd(observationId, position) {
+    selectEntry(observationId);
+    return placeEntry(observationId, position);
+  }
+
+  return (
+    <View style={styles.frame}>
+      <SurveyMap
+        ref={mapRef}
+        {...useStopMapProps(stop, protocol, fallbackPositions)}
+        rotatable
+        pins={pins}
+        selectedPinId={observation && hasPosition(observation) ? observation.id : null}
+        label={formatMapLabel({ stop, observation, isPlacingStop, directions })}
+        action={action}
+        onPress={handlePress}
+        onPinPress={selectEntry}
+        onPinDragEnd={handlePinDragEnd}
+        style={StyleSheet.absoluteFill}
+      />
+      <QuickChoices />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT } });

@@ -1,0 +1,77 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { EmptyState, LoadingState } from '../../components/EmptyState.js';
+import { useConfirmation } from '../../components/overlays/Dialog.js';
+import { Screen, ScrollScreen } from '../../components/Screen.js';
+import { useSensor } from '../../components/useSensor.js';
+import { getCurrentStop, getStopState, isOpen } from '../../models/stopLifecycle.js';
+import { isEditable } from '../../models/uploadQueue.js';
+import { useDownload, useStop, useSurvey } from '../../stores/hooks.js';
+import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { StopCount } from './StopCount.js';
+
+function useIsHistoryLoaded(projectId) {
+  const { surveys } = useStores();
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    surveys.loadSpeciesHistory(projectId).then(() => setIsLoaded(true));
+  }, [surveys, projectId]);
+  return isLoaded;
+}
+
+function useLeaveGuard(navigation, isRunning) {
+  const confirmAction = useConfirmation();
+  usePreventRemove(isRunning, async ({ data: { action } }) => {
+    const question = {
+      title: 'Leave the count?',
+      message: 'The timer keeps running and your entries are kept. You can resume from Projects.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Keep counting',
+    };
+    if (action.type === 'POP_TO' || (await confirmAction(question))) navigation.dispatch(action);
+  });
+}
+
+function SurveyCount({ survey, navigation }) {
+  const surveyId = survey.id;
+  const stopId = useStoreState(
+    'surveys',
+    (state) => getCurrentStop(state.stopsBySurveyId[surveyId] ?? [])?.id,
+  );
+  const stop = useStop({ surveyId, id: stopId }, (current) => ({
+    state: getStopState(current),
+    isOpen: isOpen(current),
+  }));
+  const download = useDownload(survey.projectId, survey.protocol.protocolVersion);
+  const isHistoryLoaded = useIsHistoryLoaded(survey.projectId);
+  useSensor('fix');
+  useSensor('heading', stop?.isOpen === true);
+  useLeaveGuard(navigation, stop?.state === 'running');
+
+  if (download === null || !stop) {
+    return (
+      <ScrollScreen headerless>
+        <EmptyState
+          icon="alert-circle-outline"
+          title="This count can't be continued"
+          message="Part of it can't be read from this phone. What was recorded is still in the checklist."
+          action={{ label: 'Review checklist', onPress: () => navigation.navigate('Review', { surveyId }) }}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen headerless>
+      {download && isHistoryLoaded ? (
+        <StopCount key={stopId} survey={survey} stopId={stopId} download={download} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+export function CountScreen({ route, navigation }) {
+  const survey = useSurvey(route.params.surveyId);
+  return survey && isEditable(survey) ? <SurveyCount survey={survey} navigation={navigation} /> : null;
+}

@@ -1,0 +1,129 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Chip } from '../../components/Chip.js';
+import { STRIP_HEIGHT } from '../../components/ChipStrip.js';
+import { Row } from '../../components/Stack.js';
+import { Touchable } from '../../components/Touchable.js';
+import { formatBand } from '../../models/distanceBands.js';
+import { DETECTION_LABELS } from '../../models/labels.js';
+import { formatShortName } from '../../models/species/shortName.js';
+import { isOpen } from '../../models/stopLifecycle.js';
+import { getObservedSpecies } from '../../models/surveyTotals.js';
+import { useStores } from '../../stores/StoresContext.js';
+import { getSurveyType } from '../../surveyTypes/registry.js';
+import { LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
+import { useActiveObservation, useCount, useCurrentStop, useViewState } from './CountContext.js';
+import { useEntryActions } from './useEntryActions.js';
+
+function QuickFieldChip({ field, name, label }) {
+  const { view } = useCount();
+  const isExpanded = useViewState((state) => state.quickField === field);
+  const toggleChoices = () => view.setState({ quickField: isExpanded ? null : field });
+  return (
+    <Chip
+      dense
+      label={label}
+      aria-label={`${name}: ${label}`}
+      selected={isExpanded}
+      onPress={toggleChoices}
+      style={styles.chip}
+    />
+  );
+}
+
+function EntryControls({ observation, isNarrow }) {
+  const { surveys, device } = useStores();
+  const { protocol, stopRef } = useCount();
+  const { editEntry } = useEntryActions();
+  const { EntryShortcut } = getSurveyType(protocol);
+  const commonName = useCurrentStop((stop) => getObservedSpecies(stop, observation).commonName);
+  const { distanceBands } = protocol;
+
+  async function incrementCount() {
+    if (await surveys.incrementObservationCount(stopRef, observation.id)) device.haptics.signalEntry();
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`Edit ${commonName}`}
+        onPress={() => editEntry(observation.id)}
+        style={styles.name}
+      >
+        <AppText
+          variant="compact"
+          color="link"
+          bold
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+        >
+          {isNarrow ? observation.speciesCode : formatShortName(commonName)}
+        </AppText>
+        {observation.late && (
+          <AppText variant="compact" color="danger" allowFontScaling={false}>
+            Late
+          </AppText>
+        )}
+      </Touchable>
+      <QuickFieldChip field="count" name="Count" label={`×${observation.count}`} />
+      {!isNarrow && <Chip dense label="+1" aria-label="Add one to the count" onPress={incrementCount} />}
+      <QuickFieldChip field="detection" name="Detection" label={DETECTION_LABELS[observation.detection]} />
+      {distanceBands.length > 0 && (
+        <QuickFieldChip
+          field="distanceBand"
+          name="Distance band"
+          label={
+            observation.distanceBand === null
+              ? 'Distance'
+              : formatBand(distanceBands, observation.distanceBand)
+          }
+        />
+      )}
+      {EntryShortcut && <EntryShortcut stopRef={stopRef} protocol={protocol} observation={observation} />}
+    </>
+  );
+}
+
+export function LastEntryBar({ isNarrow }) {
+  const { surveys } = useStores();
+  const { stopRef } = useCount();
+  const { selectEntry } = useEntryActions();
+  const observation = useActiveObservation();
+  const canUndo = useCurrentStop((stop) => isOpen(stop) && stop.observations.length > 0);
+
+  function undoEntry() {
+    selectEntry(null);
+    return surveys.undoObservation(stopRef);
+  }
+
+  return (
+    <Row testID="last-entry" gap="xs" style={styles.bar}>
+      {observation ? (
+        <EntryControls observation={observation} isNarrow={isNarrow} />
+      ) : (
+        <AppText
+          variant="caption"
+          color="mutedText"
+          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          style={styles.name}
+        >
+          No entries at this stop
+        </AppText>
+      )}
+      <Chip
+        dense
+        label="Undo"
+        caption="last"
+        aria-label="Undo last"
+        disabled={!canUndo}
+        onPress={undoEntry}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: STRIP_HEIGHT, paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
+  name: { flex: 1, paddingLeft: SPACING.xs },
+  chip: { flexShrink: 1, maxWidth: 76 },
+});

@@ -1,0 +1,25 @@
+import { EmptyState, LoadingState } from '../../components/EmptyState.js';
+import { ScrollScreen } from '../../components/Screen.js';
+import { useDownload, useRoutes } from '../../stores/hooks.js';
+
+/** Wraps a screen whose route has a `projectId`, and passes it the downloaded `project` and its `routes`. */
+export function withDownload(Content) {
+  return function DownloadedProjectScreen(screenProps) {
+    const download = useDownload(screenProps.route.params.projectId);
+    const routes = useRoutes(download);
+    if (download) return <Content project={download.project} routes={routes} {...screenProps} />;
+    return (
+      <ScrollScreen>
+        {download === null ? (
+          <EmptyState
+            icon="cloud-download-outline"
+            title="This project isn't on this phone"
+            message="Go back and download it first."
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </ScrollScreen>
+    );
+  };
+}
