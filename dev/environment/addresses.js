@@ -24,3 +24,20 @@ export const getPorts = (portOffset) =>
   Object.fromEntries(Object.entries(DEFAULT_PORTS).map(([name, port]) => [name, port + portOffset]));
 
 export const getOrigin = (port) => `http://${HOST}:${port}`;
+
+/** The `firebase` options of `createServices`. Firestore requests pass through the fault proxy. */
+export const getFirebaseOptions = (ports) => ({
+  firebaseConfig: { apiKey: 'demo-api-key', projectId: FIREBASE_PROJECT_ID },
+  emulators: {
+    host: HOST,
+    authPort: ports.auth,
+    firestorePort: ports.faultProxy,
+    functionsPort: ports.functions,
+  },
+});
+
+/** Sets the fault mode of the proxy or the provider at `url`, or reads its state if `mode` is undefined. */
+export async function callControlApi(url, mode) {
+  const response = await fetch(url, mode && { method: 'PUT', body: JSON.stringify({ mode }) });
+  return response.json();
+}

@@ -1,6 +1,7 @@
 import { startFaultProxy } from '../servers/faultProxy.js';
 import { getProviderEnvironment, writeEmulatorSecret } from '../servers/provider/functionsConfiguration.js';
 import { startProvider } from '../servers/provider/index.js';
+import { startTileServer } from '../servers/tileServer.js';
 import { FIREBASE_PROJECT_ID, getOrigin, getPorts, HOST } from './addresses.js';
 import { startEmulators } from './emulators.js';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites.js';
@@ -32,6 +33,7 @@ export async function startBackend({ defaultPortOffset, dataDirectory, addCleanu
 
   addCleanup((await startFaultProxy({ port: ports.faultProxy, targetPort: ports.firestore })).close);
   addCleanup((await startProvider({ port: ports.provider })).close);
+  addCleanup((await startTileServer({ port: ports.tiles })).close);
   writeEmulatorSecret();
   await startEmulators({ ports, environment: getFunctionsEnvironment(ports), dataDirectory, addCleanup });
   return ports;

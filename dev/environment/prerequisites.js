@@ -20,14 +20,24 @@ export function requireEmulatorTools() {
   }
 }
 
-export function getChromiumPath() {
+/** Returns Playwright's launch options for the installed Chromium, without its background traffic. */
+export function getChromiumOptions() {
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
     ['chromium', 'chromium-browser', 'google-chrome'].map(findExecutable).find(Boolean);
   if (!chromiumPath || !existsSync(chromiumPath)) {
     throw new PrerequisiteError('Chromium was not found. Put chromium on PATH or set CHROMIUM_PATH.');
   }
-  return chromiumPath;
+  return {
+    executablePath: chromiumPath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+    ],
+  };
 }
 
 export async function requireFreePorts(ports) {

@@ -1,0 +1,12 @@
+import appJson from '../app.json' with { type: 'json' };
+
+const { name, slug, version, scheme } = appJson.expo;
+
+export default {
+  name,
+  slug,
+  version,
+  scheme,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/icons/icon.png' },
+};
