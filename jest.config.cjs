@@ -23,7 +23,11 @@ function createNativeProject(platform) {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/native/**/*.test.js'],
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/native/support/nativeModules.js',
+    ],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: getIgnorePatterns([...TRANSFORMED_PACKAGES, 'firebase', '@firebase']),
   };

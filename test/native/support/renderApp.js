@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { App, getAppStores } from '../../../App.js';
+import '../../../index.js';
+import fixture from '../../fixtures/formatVersion1.json';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+
+/** The services that the production entry point passes to App. */
+export const productionServices = registerRootComponent.mock.calls[0][0]().props.services;
+
+const LAYOUTS = {
+  'count-body': { x: 0, y: 96, width: 390, height: 657 },
+  map: { x: 0, y: 0, width: 390, height: 300 },
+};
+
+let appStores;
+
+afterEach(async () => {
+  cleanup();
+  await appStores?.stop();
+  jest.clearAllTimers();
+});
+
+/** Lets time pass, and reports the layouts that a device would. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (const [testId, layout] of Object.entries(LAYOUTS)) {
+    const emptyViews = screen.queryAllByTestId(testId).filter((view) => view.children.length === 0);
+    for (const view of emptyViews) await act(async () => view.props.onLayout({ nativeEvent: { layout } }));
+  }
+}
+
+export async function pressControls(...names) {
+  for (const name of names) {
+    await act(
+      async () =>
+        void fireEvent.press(
+          (screen.queryAllByLabelText(name).length > 0
+            ? screen.getAllByLabelText(name)
+            : screen.getAllByText(name)
+          ).at(-1),
+        ),
+    );
+    await advanceTime();
+  }
+}
+
+/** Starts the production app on the stored data of the version 1 fixture, or as a fresh install. */
+export async function renderApp({ isFreshInstall = false, ...serviceOverrides } = {}) {
+  jest.useFakeTimers({ now: fixture.savedAt });
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  if (!isFreshInstall) await AsyncStorage.multiSet(Object.entries(fixture.items));
+  const services = { ...productionServices, ...serviceOverrides };
+  render(<App services={services} />);
+  await advanceTime();
+  appStores = getAppStores(services);
+  return { ...appStores, ...appStores.account.getState().session?.stores };
+}
+
+/** Resumes the fixture's running count, which has one placed robin and has run for 70 s. */
+export async function renderCount(serviceOverrides) {
+  const stores = await renderApp(serviceOverrides);
+  await pressControls('Resume');
+  return { ...stores, getStop: () => stores.surveys.getStops('running-survey').at(-1) };
+}
