@@ -48,6 +48,9 @@ export function createAccountStore({ services, deviceStorage, network }) {
     await session.close();
     try {
       await session.deleteLocalData();
+    } catch (cause) {
+      const message = "You're signed out, but some of your data couldn't be removed from this phone.";
+      throw new UserFacingError(message, { code: 'storage', cause });
     } finally {
       store.setState({ user: null, session: null });
       await auth.signOut();

@@ -32,6 +32,7 @@ export const useInputStyles = createThemedStyles(({ colors, textScale }) => ({
     color: colors.text,
     fontSize: FONT_SIZES.body * textScale,
   },
+  focused: { borderColor: colors.link, outlineColor: colors.link, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
   multiline: { minHeight: TOUCH_TARGET * 2, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 }));

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, TextInput } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext.js';
@@ -6,16 +7,30 @@ import { Field, useInputStyles } from './Field.js';
 /** The decimal pad of iOS has no minus sign, hyphen or colon. */
 export const NUMBER_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
-export function Input({ invalid, style, ...inputProps }) {
+export function Input({ invalid, style, onFocus, onBlur, ...inputProps }) {
   const styles = useInputStyles();
   const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const createFocusHandler = (focused, listener) => (event) => {
+    setIsFocused(focused);
+    listener?.(event);
+  };
   return (
     <TextInput
       aria-invalid={invalid}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.link}
-      style={[styles.input, inputProps.multiline && styles.multiline, invalid && styles.invalid, style]}
+      selectionHandleColor={colors.link}
+      onFocus={createFocusHandler(true, onFocus)}
+      onBlur={createFocusHandler(false, onBlur)}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
       {...inputProps}
     />
   );

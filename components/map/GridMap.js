@@ -75,7 +75,7 @@ export const GridMap = memo(function GridMap({
   return (
     <GestureDetector gesture={gesture}>
       <View testID="grid-map" collapsable={false} style={StyleSheet.absoluteFill}>
-        <View style={styles.layers} aria-hidden>
+        <View style={styles.layers}>
           <Svg {...size} style={styles.layers}>
             <GridLines viewport={viewport} origin={fittedCamera.center} />
           </Svg>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext.js';
-import { CORNER_RADIUS, LARGE_TEXT_SCALE, SPACING, TOUCH_TARGET } from '../../theme/tokens.js';
+import { CORNER_RADIUS, FONT_SIZES, SPACING, TOUCH_TARGET } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
 import { IconButton } from '../Button.js';
 import { Icon } from '../Icon.js';
@@ -42,7 +42,7 @@ export function MapControls({ height, label, attribution, compass, action, onRec
             variant="caption"
             color="inverseText"
             numberOfLines={2}
-            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+            allowFontScaling={false}
             style={styles.label}
           >
             {label}
@@ -78,7 +78,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },
+  // A larger label would hide the pins that it describes.
   label: {
+    fontSize: FONT_SIZES.caption,
+    lineHeight: 18,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     borderRadius: CORNER_RADIUS,

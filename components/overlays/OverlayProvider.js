@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { v4 as createUuid } from 'uuid';
 
 const OverlayContext = createContext(null);
@@ -24,6 +25,7 @@ export function OverlayProvider({ children }) {
           resolve(result);
         };
         Keyboard.dismiss();
+        Toast.hide();
         setOverlays((current) => [...current, { id, Component, props, onClose }]);
       }),
     [],

@@ -7,7 +7,7 @@ export async function startStaticPreview({ ports, addCleanup }) {
   const outputDirectory = `.cache/preview-${ports.preview}`;
   const exitCode = await runTool(
     'expo',
-    ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
     {
       addCleanup,
       stdio: ['ignore', 'ignore', 'inherit'],

@@ -3,7 +3,8 @@ import { startHttpServer } from './httpServer.js';
 
 const TILE_SIZE = 256;
 const MAX_ZOOM = 16;
-const WATER_LEVEL = 0.27;
+const TERRAIN_SEED = 8;
+const WATER_LEVEL = 0.33;
 const CONTOURS_PER_UNIT = 36;
 const COLORS = {
   water: [166, 206, 227],
@@ -14,7 +15,7 @@ const COLORS = {
 };
 
 function hashCell(x, y) {
-  const mixed = Math.imul(x, 374761393) + Math.imul(y, 668265263);
+  const mixed = Math.imul(x, 374761393) + Math.imul(y, 668265263) + TERRAIN_SEED;
   return (Math.imul(mixed ^ (mixed >>> 13), 1274126177) >>> 0) / 2 ** 32;
 }
 

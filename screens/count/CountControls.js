@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Stack.js';
 import { canSkipStop, getStopState } from '../../models/stopLifecycle.js';
@@ -9,7 +10,16 @@ import { useRouteActions, useRouteProgress } from './useRouteActions.js';
 
 export const CONTROLS_HEIGHT = TOUCH_TARGET + 2 * SPACING.xs + 1;
 
+/** The second tap of a double tap on Start or Next stop would land on the new stop's controls. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 export function CountControls() {
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   const styles = useStyles();
   const { surveys } = useStores();
   const { protocol, stopRef } = useCount();
@@ -34,7 +44,6 @@ export function CountControls() {
     ended: closedControls,
     skipped: closedControls,
   };
-  // Disabled at a waiting stop, so that the second tap of a double tap has no effect.
   const next = {
     ...(hasNextStop
       ? { label: 'Next stop', onPress: startNextStop }
@@ -42,7 +51,7 @@ export function CountControls() {
     ...(state === 'waiting' ? { disabled: true } : { variant: 'primary' }),
   };
   return (
-    <Row style={styles.controls}>
+    <Row style={[styles.controls, !acceptsTouches && styles.inert]}>
       {[...controlsByState[state], ...(protocol.multiStop ? [next] : [])].map((control, index) => (
         <Button key={index} compact {...control} />
       ))}
@@ -51,6 +60,7 @@ export function CountControls() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  inert: { pointerEvents: 'box-only' },
   controls: {
     padding: SPACING.xs,
     borderTopWidth: 1,

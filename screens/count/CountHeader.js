@@ -7,7 +7,7 @@ import { getStopState } from '../../models/stopLifecycle.js';
 import { getPhaseAt, isExpired, isTimed } from '../../models/timer.js';
 import { useElapsedSeconds } from '../../stores/hooks.js';
 import { createThemedStyles } from '../../theme/ThemeContext.js';
-import { LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
+import { FONT_SIZES, LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
 import { useCount, useCurrentStop } from './CountContext.js';
 import { useCountMenu } from './useCountMenu.js';
 import { useRouteProgress } from './useRouteActions.js';
@@ -69,8 +69,8 @@ export function CountHeader() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, textScale }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   timer: { alignItems: 'flex-end', marginLeft: SPACING.xs },
-  digits: { fontVariant: ['tabular-nums'] },
+  digits: { lineHeight: FONT_SIZES.title * textScale, fontVariant: ['tabular-nums'] },
 }));

@@ -6,10 +6,10 @@ import { reportErrors } from '../../components/toasts.js';
 import { Touchable } from '../../components/Touchable.js';
 import { formatShortName } from '../../models/species/shortName.js';
 import { createThemedStyles } from '../../theme/ThemeContext.js';
-import { CORNER_RADIUS, LARGE_TEXT_SCALE } from '../../theme/tokens.js';
+import { CORNER_RADIUS } from '../../theme/tokens.js';
 
 const DRAG_THRESHOLD = 16;
-const TEXT_PROPS = { variant: 'compact', maxFontSizeMultiplier: LARGE_TEXT_SCALE };
+const TEXT_PROPS = { allowFontScaling: false };
 
 /** One touch adds exactly one bird, whichever of the three gestures recognizes it first. */
 function createGestures(species, { onPress, onLongPress, onDrag, onDrop }, disabled) {
@@ -50,10 +50,13 @@ export const SpeciesButton = memo(function SpeciesButton({
   total,
   isFavorite,
   isRecent,
+  fontSize,
   disabled,
   handlers,
 }) {
   const styles = useStyles();
+  // `fontSize` already includes the system font scale, as far as the button has room for it.
+  const font = { fontSize, lineHeight: Math.round(fontSize * 1.15) };
   const { dragGesture, handlePress, handleLongPress } = useMemo(
     () => createGestures(species, handlers, disabled),
     [species, handlers, disabled],
@@ -69,15 +72,15 @@ export const SpeciesButton = memo(function SpeciesButton({
           onLongPress={handleLongPress}
           style={[styles.button, isRecent && styles.recent, total > 0 && styles.recorded]}
         >
-          <AppText numberOfLines={2} style={styles.name} {...TEXT_PROPS}>
+          <AppText numberOfLines={2} style={[font, styles.name]} {...TEXT_PROPS}>
             {formatShortName(species.commonName)}
           </AppText>
           <View style={styles.footer}>
-            <AppText color="mutedText" numberOfLines={1} style={styles.code} {...TEXT_PROPS}>
+            <AppText color="mutedText" numberOfLines={1} style={[font, styles.code]} {...TEXT_PROPS}>
               {isFavorite ? `★ ${species.code}` : species.code}
             </AppText>
             {total > 0 && (
-              <AppText bold color="surface" style={styles.total} {...TEXT_PROPS}>
+              <AppText bold color="surface" style={[font, styles.total]} {...TEXT_PROPS}>
                 {total}
               </AppText>
             )}

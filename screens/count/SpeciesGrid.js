@@ -18,6 +18,7 @@ export function SpeciesGrid({
   favoriteCodes,
   columnCount,
   buttonHeight,
+  fontSize,
   mapRef,
 }) {
   const { addEntry, addAndEditEntry, placeEntry } = useEntryActions();
@@ -54,6 +55,7 @@ export function SpeciesGrid({
           total={totalsByCode.get(species.code) ?? 0}
           isFavorite={favoriteCodes.includes(species.code)}
           isRecent={isRecent}
+          fontSize={fontSize}
           disabled={isDisabled}
           handlers={handlers}
         />
@@ -62,7 +64,7 @@ export function SpeciesGrid({
 
   const rowStyle = [styles.row, { height: buttonHeight }];
   return (
-    <View style={styles.grid}>
+    <View testID="grid-of-species" style={styles.grid}>
       {recentSpecies.length > 0 && (
         <View role="group" aria-label="Recent species" style={rowStyle}>
           {renderCells(recentSpecies, true)}

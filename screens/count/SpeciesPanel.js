@@ -43,7 +43,7 @@ function CloseSearchButton({ onPress }) {
  * The search row and the species buttons, below `children`. During a search the row moves to the top and the
  * results fill the space above the keyboard. The column scrolls only if it does not fit the screen.
  */
-export function SpeciesPanel({ children, ...layout }) {
+export function SpeciesPanel({ children, footer, ...layout }) {
   const { speciesList, view } = useCount();
   const { addEntry, addAndEditEntry } = useEntryActions();
   const isSearching = useViewState((state) => state.isSearching);
@@ -108,6 +108,7 @@ export function SpeciesPanel({ children, ...layout }) {
         </Row>
         <View style={isSearching && styles.hidden}>
           <SpeciesGrid {...buttons} {...layout} />
+          {footer}
         </View>
       </ScrollView>
       {isSearching && (

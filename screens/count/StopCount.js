@@ -45,7 +45,8 @@ export function StopCount({ survey, stopId, download }) {
       setSize((current) => (current?.width === width ? current : { width, height, windowHeight }));
   }
 
-  const layout = size && getCountLayout({ ...size, stripCount: CountToolbar ? 3 : 2, textScale, fontScale });
+  const stripCount = 2 + [CountToolbar, protocol.stopFields.length].filter(Boolean).length;
+  const layout = size && getCountLayout({ ...size, stripCount, textScale, fontScale });
   const hiddenWhileSearching = isSearching && styles.hidden;
   return (
     <CountContext value={count}>
@@ -53,12 +54,12 @@ export function StopCount({ survey, stopId, download }) {
       <CountHeader />
       <View style={hiddenWhileSearching}>
         {CountInstruction && <CountInstruction stopRef={stopRef} protocol={protocol} />}
-        <StopFieldsStrip />
       </View>
       <View testID="count-body" style={styles.body} onLayout={handleLayout}>
         {layout && (
-          <SpeciesPanel {...layout} mapRef={mapRef}>
+          <SpeciesPanel {...layout} mapRef={mapRef} footer={layout.overflows && <StopFieldsStrip />}>
             <View style={[styles.mapArea, hiddenWhileSearching]}>
+              {!layout.overflows && <StopFieldsStrip />}
               <PositionNotice />
               <CountMap mapRef={mapRef} />
               {CountToolbar && <CountToolbar stopRef={stopRef} protocol={protocol} />}

@@ -31,6 +31,7 @@ function ImportProblems({ file, navigation }) {
     if (pickedFile) navigation.setParams({ file: pickedFile });
   }
 
+  const rowNoun = /\.(gpx|kml)$/i.test(file.fileName) ? 'Point' : 'Row';
   const message = `Nothing was imported. ${file.fileName} has ${formatQuantity(file.problems.length, 'problem')} to fix.`;
   return (
     <Screen footer={<Button variant="primary" label="Choose another file" onPress={chooseFile} />}>
@@ -38,7 +39,7 @@ function ImportProblems({ file, navigation }) {
         data={file.problems}
         ListHeaderComponent={<Banner tone="danger" message={message} />}
         renderItem={({ item }) => (
-          <ListRow title={item.row === null ? item.message : `Row ${item.row}: ${item.message}`} />
+          <ListRow title={item.row === null ? item.message : `${rowNoun} ${item.row}: ${item.message}`} />
         )}
       />
     </Screen>

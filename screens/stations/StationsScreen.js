@@ -110,7 +110,8 @@ export const StationsScreen = withDownload(function Stations({ project, routes, 
           <Button
             variant="link"
             icon="create-outline"
-            label="Rename route"
+            label="Rename"
+            aria-label="Rename route"
             onPress={() => actions.editRoute(route)}
           />
         )}

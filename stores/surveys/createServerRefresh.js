@@ -8,7 +8,7 @@ const MAX_POLL_DELAY_MS = 600000;
 
 /** Reads synced surveys back from the server: restored checklists, corrections and the external status. */
 export function createServerRefresh(repository, { clock, userApi, functionsApi, canSync }) {
-  const { enqueue, getSurvey, listSurveys, storeServerCopy } = repository;
+  const { enqueue, getSurvey, getStops, listSurveys, storeServerCopy } = repository;
 
   async function applyServerSurvey(document) {
     const localSurvey = getSurvey(document.id);
@@ -16,9 +16,13 @@ export function createServerRefresh(repository, { clock, userApi, functionsApi, 
     if (localSurvey && localSurvey.status !== 'synced') return;
     const externalStatus = document.externalStatus ?? localSurvey?.externalStatus;
     const survey = localSurveySchema.parse({ ...document, externalStatus });
-    if (Object.keys(serverSurveyFieldsSchema.shape).every((name) => survey[name] === localSurvey?.[name]))
+    const hasDamagedStops = getStops(survey.id)?.length < survey.summary.stopCount;
+    const areStopsCurrent = localSurvey?.correctedAt === survey.correctedAt && !hasDamagedStops;
+    if (
+      areStopsCurrent &&
+      Object.keys(serverSurveyFieldsSchema.shape).every((name) => survey[name] === localSurvey[name])
+    )
       return;
-    const areStopsCurrent = localSurvey?.correctedAt === survey.correctedAt;
     const stops = areStopsCurrent
       ? null
       : (await userApi.listStops(survey.id)).map((stop) => localStopSchema.parse(stop));
