@@ -1,3 +1,4 @@
+import path from 'node:path';
 import appJson from '../app.json' with { type: 'json' };
 
 const { name, slug, version, scheme } = appJson.expo;
@@ -8,5 +9,5 @@ export default {
   version,
   scheme,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/icons/icon.png' },
+  web: { output: 'single', favicon: path.resolve('assets/icons/icon.png') },
 };

@@ -122,7 +122,15 @@ const SURVEY_CONTEXT_COLUMNS = {
   surveyComment: SURVEY_COLUMNS.comment,
 };
 
-const getAllFieldValues = (context) => ({ ...getWeatherValues(context), ...getStopFieldValues(context) });
+const fieldValuesByStop = new WeakMap();
+
+/** Every observation row of a stop repeats these values, so they are computed once per stop. */
+function getAllFieldValues(context) {
+  if (!fieldValuesByStop.has(context.stop)) {
+    fieldValuesByStop.set(context.stop, { ...getWeatherValues(context), ...getStopFieldValues(context) });
+  }
+  return fieldValuesByStop.get(context.stop);
+}
 
 export const STANDALONE_STOP_TABLE = createTable(
   { ...STOP_COLUMNS, ...SURVEY_CONTEXT_COLUMNS },

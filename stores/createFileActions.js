@@ -35,7 +35,7 @@ export function createFileActions({ services, getUser, stores: { storage, projec
       await sharing.shareFile({ fileName, mimeType, content });
     },
 
-    /** Shares a ZIP archive with every export format, all records as JSON and the text of damaged records. */
+    /** Shares a ZIP archive with both CSV formats, all records as JSON and the text of damaged records. */
     async exportAllData() {
       const checklists = await Promise.all(
         (await surveys.listSurveys()).map(({ id }) => surveys.readChecklist(id)),
@@ -49,9 +49,9 @@ export function createFileActions({ services, getUser, stores: { storage, projec
         checklists,
         damagedRecords: await storage.records.readDamagedRecords(surveys.listOrphanedStopKeys()),
       };
-      const entries = Object.entries(CHECKLIST_EXPORT_FORMATS).map(([formatId, { serialize }]) => [
+      const entries = ['csv', 'ebird'].map((formatId) => [
         getExportName(formatId),
-        strToU8(serialize(checklists)),
+        strToU8(CHECKLIST_EXPORT_FORMATS[formatId].serialize(checklists)),
       ]);
       await sharing.shareFile({
         fileName: `pipitpoint-${getLocalStart(clock.now()).date}.zip`,

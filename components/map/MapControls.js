@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { createThemedStyles } from '../../theme/ThemeContext.js';
 import { CORNER_RADIUS, FONT_SIZES, SPACING, TOUCH_TARGET } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
@@ -10,14 +12,16 @@ import { Touchable } from '../Touchable.js';
 /** Below this height the zoom buttons would cover the label; pinching still zooms. */
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 190;
 
-function NorthMarker({ bearing, headingUp, onToggle }) {
+function NorthMarker({ bearing }) {
+  const { settings } = useStores();
+  const headingUp = useStoreState('settings', (state) => state.headingUp);
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
       aria-label="Turn the map the way I'm facing"
       aria-checked={headingUp}
-      onPress={onToggle}
+      onPress={() => settings.setPreferences({ headingUp: !headingUp })}
       style={[styles.button, headingUp && styles.activeButton]}
     >
       <View style={[styles.needle, { transform: [{ rotate: `${-bearing}deg` }] }]}>
@@ -30,44 +34,60 @@ function NorthMarker({ bearing, headingUp, onToggle }) {
   );
 }
 
-/** The context label, buttons and attribution that lie over either renderer. */
-export function MapControls({ height, label, attribution, compass, action, onRecenter, onZoom }) {
+export function MapLabel({ text }) {
   const styles = useStyles();
   return (
+    <View style={styles.labelFrame}>
+      <AppText
+        testID="map-label"
+        color="inverseText"
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** The buttons and attribution that lie over either renderer. */
+export const MapControls = memo(function MapControls({
+  rendererRef,
+  height,
+  attribution,
+  rotatable,
+  bearing,
+  action,
+}) {
+  const styles = useStyles();
+  const changeZoom = (step) => rendererRef.current.changeZoom(step);
+  return (
     <>
-      {Boolean(label) && (
-        <View style={styles.labelFrame}>
-          <AppText
-            testID="map-label"
-            variant="caption"
-            color="inverseText"
-            numberOfLines={2}
-            allowFontScaling={false}
-            style={styles.label}
-          >
-            {label}
-          </AppText>
-        </View>
-      )}
       {attribution && (
         <AppText variant="compact" numberOfLines={2} allowFontScaling={false} style={styles.attribution}>
           {attribution}
         </AppText>
       )}
       <Stack gap="xs" style={styles.topRight}>
-        <IconButton icon="locate" label="Recentre the map" onPress={onRecenter} style={styles.button} />
-        {compass && <NorthMarker {...compass} />}
+        <IconButton
+          icon="locate"
+          label="Recentre the map"
+          onPress={() => rendererRef.current.recenterMap()}
+          style={styles.button}
+        />
+        {rotatable && <NorthMarker bearing={bearing} />}
         {action && height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && <IconButton {...action} style={styles.button} />}
       </Stack>
       {height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
         <Stack gap="xs" style={styles.bottomLeft}>
-          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(1)} style={styles.button} />
-          <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(-1)} style={styles.button} />
+          <IconButton icon="add" label="Zoom in" onPress={() => changeZoom(1)} style={styles.button} />
+          <IconButton icon="remove" label="Zoom out" onPress={() => changeZoom(-1)} style={styles.button} />
         </Stack>
       )}
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   labelFrame: {

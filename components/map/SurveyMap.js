@@ -9,7 +9,7 @@ import { createThemedStyles, useTheme } from '../../theme/ThemeContext.js';
 import { ScreenFocusContext } from '../Screen.js';
 import { reportErrors } from '../toasts.js';
 import { GridMap } from './GridMap.js';
-import { MapControls } from './MapControls.js';
+import { MapControls, MapLabel } from './MapControls.js';
 
 const NO_PINS = [];
 
@@ -146,20 +146,11 @@ export function SurveyMap({
             onPinDragEnd={handlers.onPinDragEnd && handlePinDragEnd}
             onBoundsChange={handlers.onBoundsChange}
           />
+          <MapLabel text={dragLabel ?? label} />
           <MapControls
+            {...{ rendererRef, rotatable, bearing, action }}
             height={size.height}
-            label={dragLabel ?? label}
             attribution={tileSource?.attribution}
-            action={action}
-            compass={
-              rotatable && {
-                bearing,
-                headingUp,
-                onToggle: () => settings.setPreferences({ headingUp: !headingUp }),
-              }
-            }
-            onRecenter={() => rendererRef.current.recenterMap()}
-            onZoom={(step) => rendererRef.current.changeZoom(step)}
           />
         </>
       )}

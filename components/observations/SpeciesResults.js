@@ -13,18 +13,24 @@ function getSpeciesIndex(speciesList) {
   return indexesBySpeciesList.get(speciesList);
 }
 
-/** Returns `searchSpecies(query)`. The index is built once `isActive`, ahead of the first keystroke. */
+/** Returns the search index of `speciesList`, and builds it after the next paint once `isNeeded`. */
+export function useSpeciesIndex(speciesList, isNeeded = true) {
+  const index = getSpeciesIndex(speciesList);
+  useEffect(() => {
+    const timeoutId = isNeeded ? setTimeout(index.prepareTerms) : undefined;
+    return () => clearTimeout(timeoutId);
+  }, [index, isNeeded]);
+  return index;
+}
+
+/** Returns `searchSpecies(query)`. */
 export function useSpeciesSearch({
   speciesList,
   rankedSpecies = speciesList,
   visibleCodes,
   isActive = true,
 }) {
-  const index = getSpeciesIndex(speciesList);
-  useEffect(() => {
-    const timeoutId = isActive ? setTimeout(index.prepareTerms) : undefined;
-    return () => clearTimeout(timeoutId);
-  }, [index, isActive]);
+  const index = useSpeciesIndex(speciesList, isActive);
   return useMemo(
     () => (isActive ? createSpeciesSearch(index, { rankedSpecies, visibleCodes }) : () => []),
     [index, rankedSpecies, visibleCodes, isActive],

@@ -25,9 +25,10 @@ export const useViewState = (selector) => useStore(useCount().view, selector);
 export const useCurrentStop = (selector) => useStop(useCount().stopRef, selector);
 
 /** Returns the observation that a map tap places and that the last-entry bar edits. */
+export const getActiveObservation = ({ observations }, selectedId) =>
+  observations.find(({ id }) => id === selectedId) ?? observations.at(-1);
+
 export function useActiveObservation() {
   const selectedId = useViewState((state) => state.selectedObservationId);
-  return useCurrentStop(
-    ({ observations }) => observations.find(({ id }) => id === selectedId) ?? observations.at(-1),
-  );
+  return useCurrentStop((stop) => getActiveObservation(stop, selectedId));
 }

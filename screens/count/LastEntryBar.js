@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Chip } from '../../components/Chip.js';
@@ -12,10 +13,16 @@ import { getObservedSpecies } from '../../models/surveyTotals.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
-import { useActiveObservation, useCount, useCurrentStop, useViewState } from './CountContext.js';
+import {
+  getActiveObservation,
+  useActiveObservation,
+  useCount,
+  useCurrentStop,
+  useViewState,
+} from './CountContext.js';
 import { useEntryActions } from './useEntryActions.js';
 
-function QuickFieldChip({ field, name, label }) {
+const QuickFieldChip = memo(function QuickFieldChip({ field, name, label }) {
   const { view } = useCount();
   const isExpanded = useViewState((state) => state.quickField === field);
   const toggleChoices = () => view.setState({ quickField: isExpanded ? null : field });
@@ -29,19 +36,42 @@ function QuickFieldChip({ field, name, label }) {
       style={styles.chip}
     />
   );
-}
+});
+
+const IncrementChip = memo(function IncrementChip() {
+  const { surveys, device } = useStores();
+  const { stopRef, view } = useCount();
+
+  async function incrementCount() {
+    const { id } = getActiveObservation(surveys.getStop(stopRef), view.getState().selectedObservationId);
+    if (await surveys.incrementObservationCount(stopRef, id)) device.haptics.signalEntry();
+  }
+
+  return <Chip dense label="+1" aria-label="Add one to the count" onPress={incrementCount} />;
+});
+
+const UndoChip = memo(function UndoChip() {
+  const { surveys } = useStores();
+  const { stopRef } = useCount();
+  const { selectEntry } = useEntryActions();
+  const canUndo = useCurrentStop((stop) => isOpen(stop) && stop.observations.length > 0);
+
+  function undoEntry() {
+    selectEntry(null);
+    return surveys.undoObservation(stopRef);
+  }
+
+  return (
+    <Chip dense label="Undo" caption="last" aria-label="Undo last" disabled={!canUndo} onPress={undoEntry} />
+  );
+});
 
 function EntryControls({ observation, isNarrow }) {
-  const { surveys, device } = useStores();
   const { protocol, stopRef } = useCount();
   const { editEntry } = useEntryActions();
   const { EntryShortcut } = getSurveyType(protocol);
   const commonName = useCurrentStop((stop) => getObservedSpecies(stop, observation).commonName);
   const { distanceBands } = protocol;
-
-  async function incrementCount() {
-    if (await surveys.incrementObservationCount(stopRef, observation.id)) device.haptics.signalEntry();
-  }
 
   return (
     <>
@@ -66,7 +96,7 @@ function EntryControls({ observation, isNarrow }) {
         )}
       </Touchable>
       <QuickFieldChip field="count" name="Count" label={`×${observation.count}`} />
-      {!isNarrow && <Chip dense label="+1" aria-label="Add one to the count" onPress={incrementCount} />}
+      {!isNarrow && <IncrementChip />}
       <QuickFieldChip field="detection" name="Detection" label={DETECTION_LABELS[observation.detection]} />
       {distanceBands.length > 0 && (
         <QuickFieldChip
@@ -85,17 +115,7 @@ function EntryControls({ observation, isNarrow }) {
 }
 
 export function LastEntryBar({ isNarrow }) {
-  const { surveys } = useStores();
-  const { stopRef } = useCount();
-  const { selectEntry } = useEntryActions();
   const observation = useActiveObservation();
-  const canUndo = useCurrentStop((stop) => isOpen(stop) && stop.observations.length > 0);
-
-  function undoEntry() {
-    selectEntry(null);
-    return surveys.undoObservation(stopRef);
-  }
-
   return (
     <Row testID="last-entry" gap="xs" style={styles.bar}>
       {observation ? (
@@ -110,14 +130,7 @@ export function LastEntryBar({ isNarrow }) {
           No entries at this stop
         </AppText>
       )}
-      <Chip
-        dense
-        label="Undo"
-        caption="last"
-        aria-label="Undo last"
-        disabled={!canUndo}
-        onPress={undoEntry}
-      />
+      <UndoChip />
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import { Select } from '../../components/forms/Select.js';
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
 import { useValidatedForm } from '../../components/forms/useValidatedForm.js';
 import { RadioRow } from '../../components/ListRow.js';
+import { useSpeciesIndex } from '../../components/observations/SpeciesResults.js';
 import { PageList, Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { useSensor } from '../../components/useSensor.js';
@@ -46,6 +47,7 @@ function getSelectedRouteId(project, routes, lastSetup) {
 export const SurveySetupScreen = withDownload(function SurveySetup({
   project,
   routes: allRoutes,
+  speciesList,
   navigation,
 }) {
   const { surveys, device } = useStores();
@@ -63,7 +65,8 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
   const firstStationId = (stations.find(({ id }) => id === chosenStationId) ?? stations[0])?.id;
   const weatherFields = getWeatherFields(project);
 
-  // Both take time, and the count needs them from its first second.
+  // These take time, and the count needs them from its first second.
+  useSpeciesIndex(speciesList);
   useSensor('fix');
   useEffect(() => {
     surveys.loadSpeciesHistory(projectId);
