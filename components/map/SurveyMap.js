@@ -76,7 +76,6 @@ export function SurveyMap({
   ...handlers
 }) {
   const styles = useStyles();
-  const { settings } = useStores();
   const frameRef = useRef(null);
   const rendererRef = useRef(null);
   const touchStartRef = useRef({ time: -Infinity });
