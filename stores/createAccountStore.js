@@ -1,11 +1,15 @@
+import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 import { formatInstant } from '../models/primitiveSchemas.js';
 import { UserFacingError } from '../models/UserFacingError.js';
 import { userSchema } from '../models/userSchema.js';
-import { createSession } from './createSession.js';
+import { createSession, deleteLocalData } from './createSession.js';
 
 const SESSION_KEY = 'session';
+
+/** `signedOutUserId` lets a launch finish a removal of local data that was interrupted. */
+const sessionRecordSchema = userSchema.or(z.object({ signedOutUserId: z.string() }));
 
 /** `authUserId` is undefined until Firebase Auth has answered, which start-up never waits for. */
 export const selectIsSessionExpired = ({ user, authUserId }) =>
@@ -44,10 +48,10 @@ export function createAccountStore({ services, deviceStorage, network }) {
 
   async function leaveAccount() {
     const { session, user } = store.getState();
-    await deviceStorage.commitRecord(SESSION_KEY, null, user);
+    await deviceStorage.commitRecord(SESSION_KEY, { signedOutUserId: user.id }, user);
     await session.close();
     try {
-      await session.deleteLocalData();
+      await deleteLocalData(services, user.id);
     } catch (cause) {
       const message = "You're signed out, but some of your data couldn't be removed from this phone.";
       throw new UserFacingError(message, { code: 'storage', cause });
@@ -61,9 +65,11 @@ export function createAccountStore({ services, deviceStorage, network }) {
     ...store,
 
     async load() {
-      const user = await deviceStorage.records.read(SESSION_KEY, userSchema);
-      if (user) await openSession(user);
-      else store.setState({ isLoaded: true });
+      const record = await deviceStorage.records.read(SESSION_KEY, sessionRecordSchema);
+      if (record?.id) return openSession(record);
+      // A failure is retried at the next launch.
+      if (record) await deleteLocalData(services, record.signedOutUserId).catch(() => {});
+      return store.setState({ isLoaded: true });
     },
 
     createAccount: async (form) => enterAccount(await auth.createAccount(form), form),
@@ -93,7 +99,11 @@ export function createAccountStore({ services, deviceStorage, network }) {
           'This account has already been deleted. Sign out to remove it from this phone.',
         );
       }
-      await functionsApi.deleteAccount();
+      await functionsApi.deleteAccount().catch((cause) => {
+        const message =
+          "The deletion wasn't confirmed. Try again. If your password no longer works, the account is gone: sign out to clear this phone.";
+        throw new UserFacingError(message, { cause });
+      });
       await leaveAccount();
     },
 

@@ -21,7 +21,7 @@ export function selectMembership(state, projectId) {
   return membership?.left === false ? membership : null;
 }
 
-/** Returns one of the five download states. `downloading` is never stored, so an interruption cannot strand it. */
+/** Returns one of the five download states. `downloading` is never stored, so an interruption leaves no stale state. */
 export const selectDownloadState = (state, projectId) =>
   state.progressByProjectId[projectId] === undefined
     ? (selectMembership(state, projectId)?.downloadState ?? 'none')
@@ -130,15 +130,12 @@ export function createProjectsStore({ services, userId, userApi, storage, getUns
       });
     },
 
-    /** Resolves with `{project, species, stations}`, or null if that version is not on the device. */
+    /** Resolves with `{project, species, stations}`, or null if that version is absent or unreadable. */
     async loadDownload(projectId, version) {
       const key = getDownloadKey(projectId, version);
       if (store.getState().downloads[key] === undefined) {
         const download = await storage.records.read(key, downloadSchema);
         setEntry('downloads', key, store.getState().downloads[key] ?? download);
-        if (!store.getState().downloads[key] && getMembership(projectId)?.downloadedVersion === version) {
-          await updateMembership(projectId, { downloadedVersion: null, downloadState: 'none' });
-        }
       }
       return store.getState().downloads[key];
     },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createTileCache } from '../services/tiles/createTileCache.js';
 import { createExternalLinkActions } from './createExternalLinkActions.js';
 import { createFileActions } from './createFileActions.js';
 import { createOfflineAreasStore } from './createOfflineAreasStore.js';
@@ -17,6 +18,8 @@ const userPreferencesSchema = z.object({
     .default({}),
 });
 
+const createUserStorage = (services, userId) => createStorageStore(services, `users/${userId}`);
+
 /**
  * The stores of one signed-in user. Each is bound to `userId` for its lifetime, so a request that completes after
  * an account switch cannot reach the next user's data.
@@ -31,7 +34,7 @@ export function createSession({ services, userId, account, network }) {
   };
 
   const userApi = services.getUserApi(userId);
-  const storage = createStorageStore(services, `users/${userId}`);
+  const storage = createUserStorage(services, userId);
   const context = { services, userId, userApi, storage, canSync, onChange: () => sync.pushChanges() };
   const listUnsyncedSurveys = async () =>
     (await surveys.listSurveys()).filter(({ status }) => status !== 'synced');
@@ -81,7 +84,7 @@ export function createSession({ services, userId, account, network }) {
     getUnsyncedCounts: async () => ({
       checklistCount: (await listUnsyncedSurveys()).length,
       stationEditCount: stations.countUnsyncedEdits(),
-      damagedRecordCount: storage.getState().damagedKeys.length,
+      damagedRecordCount: Object.keys(await storage.records.readDamagedRecords([])).length,
     }),
 
     async close() {
@@ -89,12 +92,12 @@ export function createSession({ services, userId, account, network }) {
       await Promise.all([sync, surveys, externalLink, offlineAreas].map((store) => store.stop()));
       await storage.close();
     },
-
-    deleteLocalData: () =>
-      Promise.all([
-        storage.records.clear(),
-        offlineAreas.tileCache.clear(),
-        services.sharing.deleteSharedFiles(),
-      ]),
   };
 }
+
+export const deleteLocalData = (services, userId) =>
+  Promise.all([
+    createUserStorage(services, userId).records.clear(),
+    createTileCache(services.fileSystem, userId).clear(),
+    services.sharing.deleteSharedFiles(),
+  ]);

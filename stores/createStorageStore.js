@@ -14,9 +14,8 @@ export const createStorageError = (cause) =>
 /** Record storage with retries of failed writes. Its state drives the "Not saved" and damaged-data banners. */
 export function createStorageStore({ keyValueStorage, clock }, namespace) {
   const store = createStore(() => ({ hasUnsavedChanges: false, damagedKeys: [] }));
-  const onDamagedRecord = (key) =>
-    store.setState(({ damagedKeys }) => ({ damagedKeys: [...new Set([...damagedKeys, key])] }));
-  const records = createRecordStorage({ keyValueStorage, namespace, onDamagedRecord });
+  const onDamagedKeysChange = (damagedKeys) => store.setState({ damagedKeys });
+  const records = createRecordStorage({ keyValueStorage, namespace, onDamagedKeysChange });
   const pendingRecords = new Map();
   const enqueue = pLimit(1);
   let cancelRetry;

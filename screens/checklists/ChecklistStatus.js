@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Caption } from '../../components/AppText.js';
 import { StatusLabel } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { useConfirmation } from '../../components/overlays/Dialog.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { MAX_FAILURE_COUNT } from '../../models/uploadQueue.js';
 import { selectIsSessionExpired } from '../../stores/createAccountStore.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { UNREADABLE_STOPS_QUESTION } from './questions.js';
 
 const STATUS_LABELS = {
   draft: { icon: 'create-outline', color: 'mutedText', label: 'Draft' },
@@ -30,7 +32,7 @@ const FAILURE_REASONS = {
   rejected: "The server didn't accept it. If this continues, export it and contact your project coordinator.",
   session: 'Your session had expired.',
   storage: 'This phone is short of storage space.',
-  damaged: "Part of it can't be read from this phone. Open it to export or resubmit the rest.",
+  damaged: "Part of it can't be read from this phone.",
   unexpected: 'Something went wrong.',
 };
 
@@ -74,6 +76,10 @@ export function ChecklistStatus({ survey }) {
   const { id, status, externalStatus } = survey;
   const canTryNow = status === 'queued' && survey.failureCount > 0 && isOnline && !isSessionExpired;
   const hasExternalFailure = externalStatus === 'failed';
+  const confirmAction = useConfirmation();
+  const sendReadableStops = async () =>
+    (await confirmAction(UNREADABLE_STOPS_QUESTION)) &&
+    surveys.retryUpload(id, { omitUnreadableStops: true });
   return (
     <>
       <StatusRow
@@ -86,6 +92,9 @@ export function ChecklistStatus({ survey }) {
           }
         }
       />
+      {status === 'failed' && survey.lastError === 'damaged' && (
+        <Button variant="danger" label="Send what can be read" onPress={sendReadableStops} />
+      )}
       {externalStatus !== 'off' && (
         <StatusRow
           status={EXTERNAL_STATUS_LABELS[externalStatus]}

@@ -18,8 +18,9 @@ import { canRevertToDraft, isEditable } from '../../models/uploadQueue.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { ChecklistStatus } from './ChecklistStatus.js';
 import { EffortSheet } from './EffortSheet.js';
+import { getCompletenessQuestion } from './questions.js';
 import { formatFieldValues } from './summaryLabels.js';
-import { getCompletenessQuestion, useChecklistActions } from './useChecklistActions.js';
+import { useChecklistActions } from './useChecklistActions.js';
 
 const ANSWERS = [
   { value: true, label: 'Yes' },

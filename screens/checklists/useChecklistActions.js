@@ -4,10 +4,8 @@ import { useOverlay } from '../../components/overlays/OverlayProvider.js';
 import { showToast } from '../../components/toasts.js';
 import { summarizeStops } from '../../models/surveyTotals.js';
 import { useStores } from '../../stores/StoresContext.js';
+import { getCompletenessQuestion, UNREADABLE_STOPS_QUESTION } from './questions.js';
 import { formatTotals } from './summaryLabels.js';
-
-export const getCompletenessQuestion = (protocol) =>
-  `Are you reporting all the ${protocol.targetSpeciesOnly ? 'listed ' : ''}species you detected?`;
 
 /** The review screen's actions on the checklist as a whole. */
 export function useChecklistActions(surveyId) {
@@ -38,7 +36,13 @@ export function useChecklistActions(surveyId) {
         if (allSpeciesReported === undefined) return;
         await surveys.updateSurvey(surveyId, { allSpeciesReported });
       }
-      await surveys.submitSurvey(surveyId);
+      try {
+        await surveys.submitSurvey(surveyId);
+      } catch (error) {
+        if (error.code !== 'unreadable-stops') throw error;
+        if (!(await confirmAction(UNREADABLE_STOPS_QUESTION))) return;
+        await surveys.submitSurvey(surveyId, { omitUnreadableStops: true });
+      }
       showChecklists('Checklist submitted.');
     },
 

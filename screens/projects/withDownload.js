@@ -16,8 +16,8 @@ export function withDownload(Content) {
         {download === null ? (
           <EmptyState
             icon="cloud-download-outline"
-            title="This project isn't on this phone"
-            message="Go back and download it first."
+            title="This project can't be opened"
+            message="Go back and download it again."
           />
         ) : (
           <LoadingState />

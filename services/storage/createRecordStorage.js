@@ -7,6 +7,7 @@ const MIN_VALUE_LENGTH = 1025;
 
 /** AsyncStorage on Android cannot read a row over about 2 MB. */
 const MAX_VALUE_LENGTH = 400000;
+const READ_ATTEMPT_COUNT = 3;
 const CHUNK_SEPARATOR = '#';
 const DAMAGED_PREFIX = 'damaged/';
 
@@ -26,13 +27,18 @@ function splitText(text) {
  * Writes run one at a time and each replaces its record atomically: an oversized record is written as new
  * chunks first and a pointer to them last.
  */
-export function createRecordStorage({ keyValueStorage, namespace, onDamagedRecord }) {
+export function createRecordStorage({ keyValueStorage, namespace, onDamagedKeysChange }) {
   const prefix = `v${FORMAT_VERSION}/${namespace}/`;
   const enqueue = pLimit(1);
   const damagedKeys = new Set();
   let isClosed = false;
 
-  const getItem = (key) => keyValueStorage.getItem(prefix + key);
+  const getItem = (key, attemptNumber = 1) =>
+    keyValueStorage
+      .getItem(prefix + key)
+      .catch((error) =>
+        attemptNumber < READ_ATTEMPT_COUNT ? getItem(key, attemptNumber + 1) : Promise.reject(error),
+      );
   const setItem = (key, text) => keyValueStorage.setItem(prefix + key, text.padEnd(MIN_VALUE_LENGTH));
 
   async function listItemKeys(keyPrefix) {
@@ -49,7 +55,7 @@ export function createRecordStorage({ keyValueStorage, namespace, onDamagedRecor
   async function readText(key) {
     const text = await getItem(key);
     if (!text?.startsWith('{"chunkKeys":')) return text;
-    return (await Promise.all(JSON.parse(text).chunkKeys.map(getItem))).join('');
+    return (await Promise.all(JSON.parse(text).chunkKeys.map((chunkKey) => getItem(chunkKey)))).join('');
   }
 
   async function writeText(key, text) {
@@ -85,10 +91,12 @@ export function createRecordStorage({ keyValueStorage, namespace, onDamagedRecor
     async read(key, schema) {
       try {
         const text = await readText(key);
-        return text === null ? null : schema.parse(JSON.parse(text));
+        const record = text === null ? null : schema.parse(JSON.parse(text));
+        if (damagedKeys.delete(key)) onDamagedKeysChange([...damagedKeys]);
+        return record;
       } catch {
         damagedKeys.add(key);
-        onDamagedRecord?.(key);
+        onDamagedKeysChange([...damagedKeys]);
         return null;
       }
     },

@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
+import { formatQuantity } from '../../models/labels.js';
 import { formatInstant } from '../../models/primitiveSchemas.js';
 import { localSurveySchema } from '../../models/surveySchema.js';
-import { summarizeStops } from '../../models/surveyTotals.js';
+import { isCounted, summarizeStops } from '../../models/surveyTotals.js';
 import { canRevertToDraft, isEditable, markDraft, markQueued } from '../../models/uploadQueue.js';
 import { parseUserInput, UserFacingError } from '../../models/UserFacingError.js';
 import { closeOpenStops } from './createRouteActions.js';
@@ -19,13 +20,21 @@ export function createChecklistActions(repository, { onSubmitted }) {
 
   return {
     updateSurvey: (surveyId, changes) =>
-      editSurvey(surveyId, (survey, now) =>
-        saveSurvey({
-          ...parseUserInput(localSurveySchema, { ...survey, ...changes, updatedAt: formatInstant(now) }),
-          // Keeps the identity of `protocol`, on which the count screen's memoized values depend.
+      editSurvey(surveyId, (survey, now) => {
+        const updated = parseUserInput(localSurveySchema, {
+          ...survey,
+          ...changes,
+          updatedAt: formatInstant(now),
+        });
+        // A corrected start time is that of the first count, which may have been restarted since `createdAt`.
+        const firstStop = updated.startTime === survey.startTime ? null : getStops(surveyId).find(isCounted);
+        // The count screen's memoized values depend on the identity of `protocol`.
+        return saveSurvey({
+          ...updated,
+          createdAt: firstStop?.startedAt ?? survey.createdAt,
           protocol: survey.protocol,
-        }),
-      ),
+        });
+      }),
 
     saveDraft: (surveyId) =>
       editSurvey(surveyId, async (survey, now) => {
@@ -34,10 +43,15 @@ export function createChecklistActions(repository, { onSubmitted }) {
       }),
 
     /** Freezes the content and queues the upload. Does nothing for a survey that is already submitted. */
-    async submitSurvey(surveyId) {
+    async submitSurvey(surveyId, { omitUnreadableStops = false } = {}) {
       const now = repository.readClock();
       await enqueue(async () => {
         if (!isEditable(getSurvey(surveyId))) return;
+        const unreadableCount = await repository.reloadMissingStops(surveyId);
+        if (unreadableCount > 0 && !omitUnreadableStops) {
+          const message = `${formatQuantity(unreadableCount, 'stop')} of this checklist can't be read from this phone.`;
+          throw new UserFacingError(message, { code: 'unreadable-stops' });
+        }
         await finishStops(surveyId, now);
         await commitSurvey({
           ...markQueued(getSurvey(surveyId), now),

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { setStopTimer } from '../../models/stopLifecycle.js';
+import { hasPosition } from '../../models/geodesy.js';
+import { endStop, isOpen, setStopTimer } from '../../models/stopLifecycle.js';
 import { localSurveySchema } from '../../models/surveySchema.js';
 import { rebaseTimer } from '../../models/timer.js';
 import { isEditable, recoverInterruptedUpload } from '../../models/uploadQueue.js';
@@ -54,6 +55,15 @@ export function createSurveyRepository({ storage, clock }) {
     return getStops(surveyId);
   }
 
+  /** Reads the stops that failed to load once more. Resolves with the number that are still unreadable. */
+  async function reloadMissingStops(surveyId) {
+    const loadedKeys = new Set(getStops(surveyId).map(getStopKey));
+    const missingKeys = [...getStopKeys(surveyId)].filter((key) => !loadedKeys.has(key));
+    const stops = await readRecords(missingKeys, storedStopSchema);
+    if (stops.length > 0) setStops(surveyId, [...getStops(surveyId), ...stops]);
+    return missingKeys.length - stops.length;
+  }
+
   async function saveStop(stop) {
     const isSaved = await storage.saveRecord(getStopKey(stop), encodeStop(stop));
     getStopKeys(stop.surveyId).add(getStopKey(stop));
@@ -65,6 +75,13 @@ export function createSurveyRepository({ storage, clock }) {
     await storage.saveRecord(getStopKey(stop), null);
     getStopKeys(stop.surveyId).delete(getStopKey(stop));
     setStops(stop.surveyId, getOtherStops(stop));
+  }
+
+  /** A failed write can leave a stop open although a later one was stored. */
+  async function endSupersededStops(stops) {
+    for (const stop of stops.filter(isOpen).slice(0, -1).filter(hasPosition)) {
+      await (stop.timer ? saveStop(endStop(stop, stop.timer.updatedAt)) : removeStop(stop));
+    }
   }
 
   async function rebaseRunningTimers(previousNow, now) {
@@ -93,6 +110,7 @@ export function createSurveyRepository({ storage, clock }) {
     listSurveys,
     readStops,
     loadStops,
+    reloadMissingStops,
     saveStop,
     removeStop,
 
@@ -115,6 +133,7 @@ export function createSurveyRepository({ storage, clock }) {
           localSurveySchema,
         );
         await Promise.all(headers.filter(({ status }) => status !== 'synced').map(({ id }) => loadStops(id)));
+        await Promise.all(Object.values(store.getState().stopsBySurveyId).map(endSupersededStops));
         await rebaseRunningTimers(now, now);
         const surveys = Object.fromEntries(
           headers.map((header) => [header.id, recoverInterruptedUpload(header)]),

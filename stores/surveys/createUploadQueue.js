@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createUploadPayload } from '../../models/surveyDocuments.js';
+import { summarizeStops } from '../../models/surveyTotals.js';
 import { getAttemptDelayMs, markAttemptFailed, markQueued, markSynced } from '../../models/uploadQueue.js';
 import { attemptUpload } from '../../services/sync/attemptUpload.js';
 
@@ -19,6 +20,7 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
   async function beginAttempt(surveyId) {
     const survey = getSurvey(surveyId);
     if (survey?.status !== 'queued' || !canSync()) return null;
+    await repository.reloadMissingStops(surveyId);
     const payload = createUploadPayload(survey, getStops(surveyId));
     if (Object.entries(survey.summary).some(([name, count]) => payload.survey.summary[name] !== count)) {
       await saveSurvey({ ...survey, status: 'failed', lastError: 'damaged' });
@@ -74,11 +76,15 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
   return {
     uploadQueued,
 
-    /** Gives a failed survey a new series of attempts, and tries a queued one ahead of its schedule. */
-    async retryUpload(surveyId) {
+    /**
+     * Gives a failed survey a new series of attempts, and tries a queued one ahead of its schedule. With
+     * `omitUnreadableStops` the `submissionId` stays, so an earlier complete upload that commits first prevails.
+     */
+    async retryUpload(surveyId, { omitUnreadableStops = false } = {}) {
       await enqueue(async () => {
-        if (getSurvey(surveyId).status === 'failed')
-          await saveSurvey(markQueued(getSurvey(surveyId), clock.now()));
+        const survey = getSurvey(surveyId);
+        const summary = omitUnreadableStops ? summarizeStops(getStops(surveyId)) : survey.summary;
+        if (survey.status === 'failed') await saveSurvey({ ...markQueued(survey, clock.now()), summary });
       });
       await uploadQueued({ early: true });
     },

@@ -40,6 +40,8 @@ export class TestPhone {
   /** One entry per upcoming storage write: null, `fail`, `fail-after-write` or `terminate`. */
   writeFaults = [];
   writes = [];
+  /** The number of upcoming reads of a stop that fail. */
+  stopReadFailureCount = 0;
   authUserId = null;
 
   constructor({ server = createMemoryServer(), ...deviceOptions } = {}) {
@@ -68,7 +70,7 @@ export class TestPhone {
       if (fault) throw new Error(`Injected write failure for key "${key}"`);
       return void this.writes.push({ key, value });
     };
-    const { setItem, removeItem } = adapters.keyValueStorage;
+    const { getItem, setItem, removeItem } = adapters.keyValueStorage;
     const client = this.server.createClient({
       getUserId: () => this.authUserId,
       isConnected: () => !run.isTerminated && this.device.isOnline(),
@@ -77,6 +79,11 @@ export class TestPhone {
       ...adapters,
       keyValueStorage: {
         ...adapters.keyValueStorage,
+        getItem: async (key) => {
+          if (!key.includes('/stops/') || this.stopReadFailureCount === 0) return getItem(key);
+          this.stopReadFailureCount -= 1;
+          throw new Error(`Injected read failure for key "${key}"`);
+        },
         setItem: guardWrite(setItem),
         removeItem: guardWrite(removeItem),
       },

@@ -27,7 +27,7 @@ const pickItem = (items, index) => items[index % items.length];
 const listSurveys = (phone, predicate) => Object.values(phone.surveys.getState().surveys).filter(predicate);
 
 /** Relaunches and signs in until a session is open, as a user would. */
-export async function ensureSession(phone) {
+async function ensureSession(phone) {
   while (phone.run.isTerminated || !getUserId(phone)) {
     await (phone.run.isTerminated ? phone.launchApp() : signIn(phone, USER_IDS[0]));
   }
@@ -131,8 +131,9 @@ const COMMANDS = {
   submitSurvey: [
     4,
     withStop(async ({ expected, stop, surveys }) => {
-      if ((await runAction(surveys.submitSurvey(stop.surveyId))).isResolved)
-        expected.submittedSurveyIds.add(stop.surveyId);
+      if (!(await runAction(surveys.submitSurvey(stop.surveyId))).isResolved) return;
+      expected.submittedSurveyIds.add(stop.surveyId);
+      expected.acknowledgeChanges();
     }),
   ],
   revertToDraft: [
@@ -160,6 +161,7 @@ const COMMANDS = {
       Array(1 + (parameter % 3)).fill(parameter % 2 ? 'fail' : 'fail-after-write'),
     ),
   ],
+  failStorageReads: [1, (_expected, phone) => Object.assign(phone, { stopReadFailureCount: 2 })],
   terminateAtWrite: [2, injectWriteFaults(() => ['terminate'])],
   relaunchApp: [1, (_expected, phone) => phone.launchApp()],
   advanceClock: [

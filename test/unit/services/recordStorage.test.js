@@ -7,12 +7,12 @@ function createStorage() {
     items,
     adapters: { keyValueStorage },
   } = createNodeDevice();
-  const onDamagedRecord = jest.fn();
+  const onDamagedKeysChange = jest.fn();
   return {
     items,
     keyValueStorage,
-    onDamagedRecord,
-    records: createRecordStorage({ keyValueStorage, namespace: 'test', onDamagedRecord }),
+    onDamagedKeysChange,
+    records: createRecordStorage({ keyValueStorage, namespace: 'test', onDamagedKeysChange }),
   };
 }
 
@@ -55,10 +55,10 @@ test.each([0, 1, 2])(
 );
 
 test('a damaged record is reported, and its text survives being overwritten', async () => {
-  const { items, records, onDamagedRecord } = createStorage();
+  const { items, records, onDamagedKeysChange } = createStorage();
   items.set('v1/test/key', '{"truncated');
   expect(await records.read('key', z.string())).toBeNull();
-  expect(onDamagedRecord).toHaveBeenCalledWith('key');
+  expect(onDamagedKeysChange).toHaveBeenCalledWith(['key']);
   await records.write('key', 'replacement');
   expect(await records.readDamagedRecords([])).toEqual({ 'damaged/key': '{"truncated' });
 });

@@ -111,6 +111,70 @@ test('a survey with a damaged stop is not uploaded in part', async () => {
   expect(phone.listServerDocuments('surveys')).toEqual([]);
 });
 
+async function recordTwoStops(phone) {
+  const surveyId = await phone.startSurvey();
+  await phone.tapSpecies(surveyId, 'AMRO');
+  await phone.surveys.startNextStop(phone.getCurrentStop(surveyId));
+  await phone.tapSpecies(surveyId, 'SOSP');
+  return surveyId;
+}
+
+test('Submit refuses while a stop is unreadable, and includes it once it can be read', async () => {
+  const phone = await createJoinedPhone();
+  const surveyId = await recordTwoStops(phone);
+  phone.stopReadFailureCount = Infinity;
+  await phone.launchApp();
+  await expect(phone.submitSurvey(surveyId)).rejects.toMatchObject({ code: 'unreadable-stops' });
+  phone.stopReadFailureCount = 0;
+  await phone.submitSurvey(surveyId);
+  expect(phone.listServerDocuments(`surveys/${surveyId}/stops`)).toHaveLength(2);
+  expect(phone.stores.storage.getState().damagedKeys).toEqual([]);
+});
+
+test.each([
+  ['error', 1],
+  ['drop-response', 2],
+])(
+  'after the fault "%s" and damage to a stop, sending the rest leaves %d stops on the server',
+  async (fault, stopCount) => {
+    const phone = await createJoinedPhone();
+    phone.server.getFault = () => fault;
+    const surveyId = await phone.submitSurvey(await recordTwoStops(phone));
+    phone.server.getFault = () => null;
+    phone.device.items.set(findKey(phone, `stops/${surveyId}`), '');
+    await phone.launchApp();
+    await phone.surveys.retryUpload(surveyId, { omitUnreadableStops: true });
+    expect(phone.surveys.getSurvey(surveyId).status).toBe('synced');
+    expect(phone.listServerDocuments(`surveys/${surveyId}/stops`)).toHaveLength(stopCount);
+  },
+);
+
+test('Submit refuses while an earlier write is still failing', async () => {
+  const phone = await createJoinedPhone();
+  const surveyId = await phone.startSurvey();
+  phone.writeFaults = ['fail', 'fail'];
+  await expect(phone.submitSurvey(surveyId)).rejects.toMatchObject({ code: 'storage' });
+});
+
+test('a stop whose end was never stored is ended at launch, so entries go to the later stop', async () => {
+  const phone = await createJoinedPhone();
+  const surveyId = await phone.startSurvey();
+  phone.writeFaults = ['fail', 'fail'];
+  await phone.surveys.startNextStop(phone.getCurrentStop(surveyId));
+  await phone.launchApp();
+  expect(phone.getCurrentStop(surveyId).stationName).toBe('Station 2');
+});
+
+test('an interrupted sign-out is completed at the next launch', async () => {
+  const phone = await createJoinedPhone();
+  await phone.startSurvey();
+  phone.writeFaults = [null, null, 'terminate'];
+  phone.stores.account.signOut({ discardUnsyncedData: true });
+  await flushPromises();
+  await phone.launchApp();
+  expect([phone.stores.account.getState().user, findKey(phone, 'user-a')]).toEqual([null, undefined]);
+});
+
 test('the frozen format version 1 fixture opens whole under another document directory', async () => {
   const fixture = JSON.parse(readFileSync('test/fixtures/formatVersion1.json', 'utf8'));
   const phone = await createSignedInPhone(createMemoryServer(fixture.documents), {
