@@ -139,11 +139,12 @@ service cloud.firestore {
         function isValidStation(data) {
           return hasFormat(data, [
               'id', 'projectId', 'userId', 'routeId', 'name', 'order', 'lat', 'lng', 'active',
-              'usedInSubmitted', 'edited', 'deleted', 'updatedAt'
+              'usedInSubmitted', 'edited', 'deleted', 'reorderedAt', 'updatedAt'
             ])
             && isProjectScopedRecord(data, documentId)
             && isId(data.routeId)
             && data.order is int
+            && (data.reorderedAt == null || isInstant(data.reorderedAt))
             && hasPosition(data)
             && data.active is bool
             && data.edited is bool

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, latitudeSchema, longitudeSchema, nameSchema } from './primitiveSchemas.js';
+import {
+  defaultToNull,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+} from './primitiveSchemas.js';
 
 /** A document of `projects/{projectId}/stations`. */
 export const templateStationSchema = z.object({
@@ -15,13 +22,14 @@ export const templateStationSchema = z.object({
 
 /**
  * A document of `users/{uid}/stations`. It overrides the template with the same id when `edited` is true;
- * otherwise it only carries `usedInSubmitted`. `deleted` marks a tombstone.
+ * otherwise it only carries `usedInSubmitted`, and `order` if `reorderedAt` is set. `deleted` marks a tombstone.
  */
 export const userStationSchema = templateStationSchema.extend({
   userId: z.string(),
   usedInSubmitted: z.boolean().default(false),
   edited: z.boolean().default(false),
   deleted: z.boolean().default(false),
+  reorderedAt: defaultToNull(instantSchema),
   updatedAt: instantSchema,
 });
 

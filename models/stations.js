@@ -1,7 +1,7 @@
 // Pure functions over a project's template stations and the participant's own station records.
 
 /** Returns the stations that the participant sees, sorted by `order`, without tombstones. */
-export function resolveStations(templates, userStations) {
+function resolveStations(templates, userStations) {
   const stationsById = new Map(
     templates.map((template) => [template.id, { ...template, usedInSubmitted: false }]),
   );
@@ -9,7 +9,10 @@ export function resolveStations(templates, userStations) {
     const template = stationsById.get(record.id);
     if (record.deleted) stationsById.delete(record.id);
     else if (record.edited) stationsById.set(record.id, record);
-    else if (template) stationsById.set(record.id, { ...template, usedInSubmitted: record.usedInSubmitted });
+    else if (template) {
+      const { order } = record.reorderedAt ? record : template;
+      stationsById.set(record.id, { ...record, ...template, order, usedInSubmitted: record.usedInSubmitted });
+    }
   }
   return [...stationsById.values()].sort((left, right) => left.order - right.order);
 }
@@ -62,14 +65,18 @@ export function getPlannedStopCount(survey, route, stops) {
 }
 
 /**
- * Merges the server's station or route records into the local ones. The later `updatedAt` wins and
- * `usedInSubmitted` is never cleared. A result that differs from the server's record has `synced: false`.
+ * Merges the server's station or route records into the local ones. The later `updatedAt` wins, `order`
+ * follows the later `reorderedAt`, and `usedInSubmitted` is never cleared.
+ * A result that differs from the server's record has `synced: false`.
  */
 export function mergeServerRecords(localRecords, serverRecords) {
   const recordsById = new Map(localRecords.map((record) => [record.id, record]));
   for (const serverRecord of serverRecords) {
     const localRecord = recordsById.get(serverRecord.id);
     let merged = localRecord?.updatedAt > serverRecord.updatedAt ? localRecord : serverRecord;
+    const { order, reorderedAt } =
+      localRecord?.reorderedAt > (serverRecord.reorderedAt ?? '') ? localRecord : serverRecord;
+    if (reorderedAt !== merged.reorderedAt) merged = { ...merged, order, reorderedAt };
     if ((localRecord?.usedInSubmitted || serverRecord.usedInSubmitted) && !merged.usedInSubmitted) {
       merged = markStationUsed(merged);
     }

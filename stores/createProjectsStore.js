@@ -166,10 +166,19 @@ export function createProjectsStore({ services, userId, userApi, storage, getUns
       }
     },
 
-    /** Adds the server's memberships as not downloaded. */
+    /** Adds the server's memberships as not downloaded, and removes those that another phone has left. */
     async pullChanges() {
       const knownMemberships = store.getState().memberships;
-      for (const serverMembership of await userApi.listMemberships()) {
+      const serverMemberships = await userApi.listMemberships();
+      for (const membership of listMemberships()) {
+        const { projectId, synced } = membership;
+        const wasLeft =
+          synced &&
+          membership === knownMemberships[projectId] &&
+          !serverMemberships.some((other) => other.projectId === projectId);
+        if (wasLeft) await saveMembership(projectId, undefined);
+      }
+      for (const serverMembership of serverMemberships) {
         const { projectId } = serverMembership;
         const project = knownMemberships[projectId] ? null : await getProjectIfAvailable(projectId);
         if (project && !store.getState().memberships[projectId]) {

@@ -44,20 +44,30 @@ export function createStationsStore({ services: { clock }, userId, userApi, stor
     return download ? resolveRoutes(download, getRecords(projectId)) : [];
   }
 
-  /** Stores the `{routes, stations}` records that `getChanges(resolvedRoutes)` returns. */
-  const applyChanges = (projectId, getChanges, version) =>
+  /** Returns the current instant, or one just after `instant` if the clock has been set back. */
+  const getLaterInstant = (instant) =>
+    formatInstant(Math.max(clock.now(), instant ? Date.parse(instant) + 1 : 0));
+
+  /**
+   * Stores the `{routes, stations}` records that `getChanges(resolvedRoutes)` returns. Only an edit advances
+   * `updatedAt`, so that reordering or using a station never wins against an edit from another phone.
+   */
+  const applyChanges = (projectId, getChanges, { version, timestampField = 'updatedAt' } = {}) =>
     enqueue(async () => {
       const changes = { ...NO_RECORDS, ...getChanges(await loadRoutes(projectId, version)) };
       if (changes.routes.length + changes.stations.length === 0) return;
       const mergeChanges = (kind) => {
         const recordsById = new Map(getRecords(projectId)[kind].map((record) => [record.id, record]));
         for (const change of changes[kind]) {
-          const previousMs = Date.parse(recordsById.get(change.id)?.updatedAt ?? formatInstant(0));
-          // A usage mark is no edit, and must not win against an edit from another phone.
-          const updatedAt = formatInstant(
-            change.isUsageMark ? previousMs : Math.max(clock.now(), previousMs + 1),
-          );
-          const record = { ...change, projectId, userId, updatedAt, synced: false };
+          const previous = recordsById.get(change.id);
+          const record = {
+            ...change,
+            projectId,
+            userId,
+            updatedAt: previous?.updatedAt ?? formatInstant(0),
+            synced: false,
+          };
+          if (timestampField) record[timestampField] = getLaterInstant(previous?.[timestampField]);
           recordsById.set(change.id, parseUserInput(RECORD_SCHEMAS[kind], record));
         }
         return [...recordsById.values()];
@@ -188,18 +198,22 @@ export function createStationsStore({ services: { clock }, userId, userApi, stor
       }),
 
     reorderStation: (projectId, stationId, targetIndex) =>
-      applyChanges(projectId, (routes) => {
-        const station = findStation(routes, stationId);
-        const stations = routes
-          .find(({ id }) => id === station.routeId)
-          .stations.filter((other) => other !== station);
-        stations.splice(targetIndex, 0, station);
-        return {
-          stations: stations.flatMap((entry, index) =>
-            entry.order === index + 1 ? [] : { ...entry, order: index + 1, edited: true },
-          ),
-        };
-      }),
+      applyChanges(
+        projectId,
+        (routes) => {
+          const station = findStation(routes, stationId);
+          const stations = routes
+            .find(({ id }) => id === station.routeId)
+            .stations.filter((other) => other !== station);
+          stations.splice(targetIndex, 0, station);
+          return {
+            stations: stations.flatMap((entry, index) =>
+              entry.order === index + 1 ? [] : { ...entry, order: index + 1 },
+            ),
+          };
+        },
+        { timestampField: 'reorderedAt' },
+      ),
 
     markStationsUsed: (protocol, stationIds) =>
       applyChanges(
@@ -215,10 +229,10 @@ export function createStationsStore({ services: { clock }, userId, userApi, stor
             .map((id) => stationsById.get(id))
             .filter((station) => station?.usedInSubmitted === false);
           return {
-            stations: unmarkedStations.map((station) => ({ ...markStationUsed(station), isUsageMark: true })),
+            stations: unmarkedStations.map(markStationUsed),
           };
         },
-        protocol.protocolVersion,
+        { version: protocol.protocolVersion, timestampField: null },
       ),
   };
 }

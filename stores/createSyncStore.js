@@ -15,6 +15,7 @@ export function createSyncStore({ services, canSync, subscribeToCanSync, refresh
   const { preferences, projects, stations, surveys } = stores;
   const store = createStore(() => ({ isRestoring: false }));
   let isRestoreRequested = false;
+  let hasPulledStations = false;
   let unsubscribers = [];
 
   const createTask = (getOperations) =>
@@ -37,8 +38,19 @@ export function createSyncStore({ services, canSync, subscribeToCanSync, refresh
     }
   }
 
+  /** Picks up another phone's station edits once per launch. */
+  async function pullStationsOnce() {
+    if (!hasPulledStations && preferences.getState().isRestored) await stations.pullChanges();
+    hasPulledStations = true;
+  }
+
   const pushTask = createTask(() => [projects.pushChanges(), stations.pushChanges()]);
-  const pullTask = createTask(() => [refreshProfile(), projects.refreshProjects(), restoreAccount()]);
+  const pullTask = createTask(() => [
+    refreshProfile(),
+    projects.refreshProjects(),
+    restoreAccount(),
+    pullStationsOnce(),
+  ]);
 
   const syncNow = () =>
     Promise.all([

@@ -113,6 +113,26 @@ describe('stations', () => {
     expect(await otherPhone.stores.account.getUnsyncedCounts()).toMatchObject({ stationEditCount: 0 });
   });
 
+  test("a reorder keeps another phone's edit and the project's later changes, and Leave reaches the other phone", async () => {
+    const phone = await createJoinedPhone({ stationCount: 3 });
+    const otherPhone = await createSignedInPhone(phone.server);
+    await otherPhone.joinProject();
+    await phone.stores.stations.updateStation(PROJECT_ID, 'station-1', { name: 'Mine' });
+    await otherPhone.advanceSeconds(60);
+    await otherPhone.stores.stations.reorderStation(PROJECT_ID, 'station-3', 0);
+    await flushPromises();
+    publishTestProject(phone.server, VERSION_2);
+    phone.server.documents.get(`projects/${PROJECT_ID}/stations/station-2`).name = 'Corrected';
+    await phone.launchApp();
+    await phone.stores.projects.downloadProject(PROJECT_ID);
+    expect((await listStations(phone)).map(({ name }) => name)).toEqual(['Station 3', 'Mine', 'Corrected']);
+
+    await phone.stores.projects.leaveProject(PROJECT_ID);
+    await flushPromises();
+    await otherPhone.stores.sync.refreshAccount();
+    expect(otherPhone.stores.projects.getMembership(PROJECT_ID)).toBeNull();
+  });
+
   test('importing a file twice adds its stations once, and an import past the limit adds none', async () => {
     const phone = await createJoinedPhone({ stationCount: 1 });
     const importStations = (count) =>
