@@ -30,7 +30,7 @@ const SURVEY_COLUMNS = {
   phases: ({ survey }) =>
     survey.protocol.phases.map((phase) => `${phase.id}:${phase.durationSeconds}`).join('|'),
   ...copySurveyFields('effortType', 'travelDistanceM', 'allSpeciesReported', 'completeChecklist'),
-  durationMinutes: ({ stops }) => getSurveyDurationMinutes(stops),
+  durationMinutes: ({ survey, stops }) => getSurveyDurationMinutes(stops, survey.protocol),
   ...createFieldColumns(
     ({ survey }) => survey.summary,
     ['stopCount', 'skippedStopCount', 'observationCount', 'individualCount', 'speciesCount'],

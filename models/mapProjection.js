@@ -7,6 +7,9 @@ export const TILE_SIZE = 256;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 
+/** Leaves room for the labels of the outermost pins. */
+const FIT_MARGIN_FACTOR = 1.5;
+
 const mercator = new SphericalMercator({ size: TILE_SIZE });
 const WORLD_WIDTH = 2 * mercator.forward([180, 0])[0];
 
@@ -59,7 +62,7 @@ export function fitCamera({ positions, radiusM }, { width, height }) {
   const getExtent = (axis) => {
     const values = points.map((point) => point[axis]);
     const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-    const length = (maximum - minimum) * 1.25 + 2 * radiusM * getPixelsPerMetre(positions[0], 0);
+    const length = (maximum - minimum) * FIT_MARGIN_FACTOR + 2 * radiusM * getPixelsPerMetre(positions[0], 0);
     return { middle: (minimum + maximum) / 2, length };
   };
   const [horizontal, vertical] = [getExtent('x'), getExtent('y')];

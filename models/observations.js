@@ -1,9 +1,10 @@
 // Pure operations on the observations of one stop. Each returns a new stop.
 import { getBandIndex, getBandOptions } from './distanceBands.js';
 import { getDistanceM, hasPosition } from './geodesy.js';
+import { formatInteger } from './labels.js';
 import { LIMITS } from './limits.js';
 import { formatInstant } from './primitiveSchemas.js';
-import { resetStop, startStop } from './stopLifecycle.js';
+import { resetCount, startStop } from './stopLifecycle.js';
 import { observationSchema, speciesSnapshotSchema } from './surveySchema.js';
 import { getElapsedSeconds, getPhaseAt, isExpired } from './timer.js';
 import { parseUserInput, UserFacingError } from './UserFacingError.js';
@@ -52,7 +53,7 @@ export function findProtocolViolations(observation, protocol) {
 export function addObservation(stop, protocol, { id, species, detection, now }) {
   if (stop.endedAt !== null) throw new UserFacingError('This stop has ended. Reopen it to add to it.');
   if (stop.observations.length >= LIMITS.observationsPerStop) {
-    const limit = LIMITS.observationsPerStop.toLocaleString('en');
+    const limit = formatInteger(LIMITS.observationsPerStop);
     throw new UserFacingError(`A stop can hold up to ${limit} entries. Raise the count of an entry instead.`);
   }
   const startedStop = stop.startedAt === null ? { ...startStop(stop, now), startObservationId: id } : stop;
@@ -106,7 +107,7 @@ export const deleteObservation = (stop, observationId) =>
 export function undoObservation(stop) {
   const lastObservation = stop.observations.at(-1);
   if (!lastObservation || stop.endedAt !== null) return stop;
-  if (lastObservation.id === stop.startObservationId) return resetStop(stop);
+  if (lastObservation.id === stop.startObservationId) return resetCount(stop);
   return deleteObservation(stop, lastObservation.id);
 }
 

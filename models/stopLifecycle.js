@@ -30,7 +30,13 @@ export const getStationFields = (station) => ({
 /** Returns the stop to `waiting`, without observations and at its station's position, if it has one. */
 export function resetStop({ id, surveyId, order, stationId, stationName, stationPosition, stopFieldValues }) {
   return localStopSchema.parse({
-    ...{ id, surveyId, order, stationId, stationName, stationPosition, stopFieldValues },
+    id,
+    surveyId,
+    order,
+    stationId,
+    stationName,
+    stationPosition,
+    stopFieldValues,
     ...(stationPosition && { ...stationPosition, positionSource: 'station' }),
   });
 }
@@ -45,6 +51,22 @@ export const createStop = ({ id, survey, order, station }) =>
     ...getStationFields(station),
     stopFieldValues: getInitialStopFieldValues(survey.protocol),
   });
+
+/** Like `resetStop`, but keeps a position that the observer chose. A GPS fix may date from the approach. */
+export function resetCount(stop) {
+  const { lat, lng, positionSource, positionLocked } = stop;
+  const isChosen = positionLocked && positionSource === 'map';
+  return { ...resetStop(stop), ...(isChosen && { lat, lng, positionSource, positionLocked }) };
+}
+
+/** Also clears the counters and checkboxes, which describe the abandoned count. */
+export const restartCount = (stop, protocol) =>
+  isOpen(stop)
+    ? resetCount({
+        ...stop,
+        stopFieldValues: { ...stop.stopFieldValues, ...getInitialStopFieldValues(protocol) },
+      })
+    : stop;
 
 /** Replaces the timer and records its value in `elapsedSeconds`. */
 export const setStopTimer = (stop, timer) => ({
@@ -81,7 +103,9 @@ export function endStop(stop, now) {
 export function reopenStop(stop, protocol, now) {
   if (stop.skipped) return resetStop({ ...stop, stopFieldValues: getInitialStopFieldValues(protocol) });
   const openStop = { ...stop, endedAt: null };
-  return now - Date.parse(stop.endedAt) <= RESUME_ON_REOPEN_MS ? startStop(openStop, now) : openStop;
+  return Math.abs(now - Date.parse(stop.endedAt)) <= RESUME_ON_REOPEN_MS
+    ? startStop(openStop, now)
+    : openStop;
 }
 
 export const canSkipStop = (stop) =>

@@ -2,11 +2,13 @@
 import { getBearing, getDestination, getDistanceM, getPosition, hasPosition } from './geodesy.js';
 import { measureObservation } from './observations.js';
 import { getStationFields, isOpen } from './stopLifecycle.js';
+import { getElapsedMs } from './timer.js';
 
 export const ACCURACY_WARNING_M = 50;
 export const STATION_TOLERANCE_M = 50;
 const MAX_FIX_AGE_MS = 30000;
 const FIX_WINDOW_MS = 60000;
+const UNTIMED_FIRST_FIX_MINUTES = 15;
 
 export const isRecentFix = (fix, now) => Boolean(fix) && now - fix.timestamp <= MAX_FIX_AGE_MS;
 
@@ -33,11 +35,14 @@ function isBetterFix(stop, fix) {
   return isAtStation && (!hasPosition(stop) || getUncertaintyM(fix) < getUncertaintyM(stop));
 }
 
-/** Takes the most accurate fix of the count's first minute, or else the first fix. Otherwise returns `stop`. */
+/** Takes the most accurate fix of the count's first minute, or else the first fix before the count is over. */
 export function applyFix(stop, protocol, fix, now) {
   if (!isOpen(stop) || stop.startedAt === null || stop.positionLocked || !isRecentFix(fix, now)) return stop;
-  const offsetMs = fix.timestamp - Date.parse(stop.startedAt);
-  if (offsetMs < 0 || (offsetMs > FIX_WINDOW_MS && stop.hasReceivedFix)) return stop;
+  // The timer's value applies after a backward clock change, and the wall clock's after a pause.
+  const offsetMs =
+    Math.max(now - Date.parse(stop.startedAt), getElapsedMs(stop.timer, now)) - (now - fix.timestamp);
+  const firstFixWindowMs = (protocol.countMinutes || UNTIMED_FIRST_FIX_MINUTES) * 60000;
+  if (offsetMs < 0 || offsetMs > (stop.hasReceivedFix ? FIX_WINDOW_MS : firstFixWindowMs)) return stop;
   if (isBetterFix(stop, fix)) return { ...moveStop(stop, protocol, fix, 'gps'), hasReceivedFix: true };
   return stop.hasReceivedFix ? stop : { ...stop, hasReceivedFix: true };
 }

@@ -8,7 +8,7 @@ const pickSchemaFields = (schema, record) =>
 /** Offsets the survey's local start by the time between the two instants; no time zone database is involved. */
 function getLocalStart(survey, stop) {
   const createdAtMs = Date.parse(survey.createdAt);
-  const offsetMs = Math.max(0, Date.parse(stop.startedAt) - (createdAtMs - (createdAtMs % 60000)));
+  const offsetMs = Date.parse(stop.startedAt) - (createdAtMs - (createdAtMs % 60000));
   const localStart = formatInstant(Date.parse(`${survey.date}T${survey.startTime}:00Z`) + offsetMs);
   return { localDate: localStart.slice(0, 10), localTime: localStart.slice(11, 16) };
 }

@@ -52,14 +52,15 @@ export function getEffortSeconds(stop, protocol) {
   return Math.min(stop.elapsedSeconds, Math.max(protocol.countMinutes, ...minutes) * 60);
 }
 
-/** Returns the minutes from the start of the first counted stop to the end of the last one. */
-export function getSurveyDurationMinutes(stops) {
+/** Returns the minutes from the start of the first counted stop to the end of the last one's effort. */
+export function getSurveyDurationMinutes(stops, protocol) {
   const countedStops = stops.filter(isCounted);
   if (countedStops.length === 0) return 0;
   const startTimes = countedStops.map((stop) => Date.parse(stop.startedAt));
-  const endTimes = countedStops.map((stop, index) =>
-    stop.endedAt ? Date.parse(stop.endedAt) : startTimes[index] + stop.elapsedSeconds * 1000,
-  );
+  const endTimes = countedStops.map((stop, index) => {
+    const endTime = stop.endedAt ? Date.parse(stop.endedAt) : startTimes[index] + stop.elapsedSeconds * 1000;
+    return endTime - (stop.elapsedSeconds - getEffortSeconds(stop, protocol)) * 1000;
+  });
   return Math.round((Math.max(...endTimes) - Math.min(...startTimes)) / 60000);
 }
 

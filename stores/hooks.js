@@ -64,13 +64,13 @@ export const useStop = (stopRef, selector) =>
 export function useElapsedSeconds(stopRef) {
   const { surveys, device } = useStores();
   const timer = useStop(stopRef, (stop) => stop.timer);
-  const [tick, setTick] = useState(null);
+  const [tick, setTick] = useState(() => ({ timer, now: device.clock.now() }));
   useEffect(() => {
     if (!timer?.running) return undefined;
     const delayMs = 1000 - (getElapsedMs(timer, device.clock.now()) % 1000);
     return device.clock.setTimeout(() => setTick({ timer, now: surveys.readClock() }), delayMs);
   }, [surveys, device, timer, tick]);
-  return getElapsedSeconds(timer, tick && tick.timer === timer ? tick.now : 0);
+  return getElapsedSeconds(timer, tick.timer === timer ? tick.now : 0);
 }
 
 const selectJoinedProjects = (state) =>

@@ -10,7 +10,7 @@ const formatHighTotal = ({ species, individualCount }) =>
 
 export function ReviewSummary({ survey, stops, speciesTotals }) {
   const summary = summarizeStops(stops);
-  const durationMinutes = getSurveyDurationMinutes(stops);
+  const durationMinutes = getSurveyDurationMinutes(stops, survey.protocol);
   const highTotals = speciesTotals.filter(exceedsExpectedCount);
   return (
     <>

@@ -10,20 +10,24 @@ import { useRouteActions, useRouteProgress } from './useRouteActions.js';
 
 export const CONTROLS_HEIGHT = TOUCH_TARGET + 2 * SPACING.xs + 1;
 
-/** The second tap of a double tap on Start or Next stop would land on the new stop's controls. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-export function CountControls() {
-  const [acceptsTouches, setAcceptsTouches] = useState(false);
+/** The controls change with `state`, so the second tap of a double tap would press another action. */
+function useAcceptsTouches(state) {
+  const [settledState, setSettledState] = useState(null);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => setSettledState(state), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
-  }, []);
+  }, [state]);
+  return settledState === state;
+}
 
+export function CountControls() {
   const styles = useStyles();
   const { surveys } = useStores();
   const { protocol, stopRef } = useCount();
   const state = useCurrentStop(getStopState);
+  const acceptsTouches = useAcceptsTouches(state);
   const canSkip = useCurrentStop((stop) => state === 'waiting' && protocol.multiStop && canSkipStop(stop));
   const { hasNextStop } = useRouteProgress();
   const { endStop, startNextStop, finishSurvey, skipStop, showReview } = useRouteActions();

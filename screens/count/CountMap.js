@@ -15,7 +15,7 @@ import { useEntryActions } from './useEntryActions.js';
 function formatMapLabel({ stop, observation, isPlacingStop, directions }) {
   if (isPlacingStop) return 'Tap the map where you are standing';
   if (stop.state === 'waiting')
-    return directions ? `${stop.stationName}: ${directions}` : 'Start the count when you arrive';
+    return directions ? `${directions} to ${stop.stationName}` : 'Start the count when you arrive';
   if (stop.state === 'skipped') return 'Not surveyed';
   if (!observation) return stop.state === 'ended' ? 'Nothing detected' : 'Tap a species, or drag it here';
   if (!hasPosition(observation)) return `Tap the map to place ${observation.speciesCode}`;

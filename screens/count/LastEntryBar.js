@@ -3,13 +3,16 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Chip } from '../../components/Chip.js';
 import { STRIP_HEIGHT } from '../../components/ChipStrip.js';
+import { Dialog } from '../../components/overlays/Dialog.js';
+import { useOverlay } from '../../components/overlays/OverlayProvider.js';
 import { Row } from '../../components/Stack.js';
 import { Touchable } from '../../components/Touchable.js';
 import { formatBand } from '../../models/distanceBands.js';
-import { DETECTION_LABELS } from '../../models/labels.js';
+import { DETECTION_LABELS, formatDuration } from '../../models/labels.js';
 import { formatShortName } from '../../models/species/shortName.js';
 import { isOpen } from '../../models/stopLifecycle.js';
 import { getObservedSpecies } from '../../models/surveyTotals.js';
+import { getElapsedSeconds } from '../../models/timer.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
@@ -21,6 +24,8 @@ import {
   useViewState,
 } from './CountContext.js';
 import { useEntryActions } from './useEntryActions.js';
+
+const TIMER_RESET_QUESTION_SECONDS = 60;
 
 const QuickFieldChip = memo(function QuickFieldChip({ field, name, label }) {
   const { view } = useCount();
@@ -54,11 +59,28 @@ const UndoChip = memo(function UndoChip() {
   const { surveys } = useStores();
   const { stopRef } = useCount();
   const { selectEntry } = useEntryActions();
+  const showOverlay = useOverlay();
   const canUndo = useCurrentStop((stop) => isOpen(stop) && stop.observations.length > 0);
 
-  function undoEntry() {
+  async function undoEntry() {
     selectEntry(null);
-    return surveys.undoObservation(stopRef);
+    const { observations, startObservationId, timer } = surveys.getStop(stopRef);
+    const elapsedSeconds = getElapsedSeconds(timer, surveys.readClock());
+    if (observations.at(-1)?.id !== startObservationId || elapsedSeconds < TIMER_RESET_QUESTION_SECONDS) {
+      return surveys.undoObservation(stopRef);
+    }
+    const resetsTimer = await showOverlay(Dialog, {
+      title: 'Reset the timer too?',
+      message: `This entry started the count ${formatDuration(elapsedSeconds)} ago.`,
+      actions: [
+        { label: 'Undo and reset the timer', value: true },
+        { label: 'Undo and keep counting', value: false },
+      ],
+    });
+    if (resetsTimer === undefined) return undefined;
+    return resetsTimer
+      ? surveys.undoObservation(stopRef)
+      : surveys.deleteObservation(stopRef, startObservationId);
   }
 
   return (
@@ -103,9 +125,7 @@ function EntryControls({ observation, isNarrow }) {
           field="distanceBand"
           name="Distance band"
           label={
-            observation.distanceBand === null
-              ? 'Distance'
-              : formatBand(distanceBands, observation.distanceBand)
+            observation.distanceBand === null ? 'Band' : formatBand(distanceBands, observation.distanceBand)
           }
         />
       )}
@@ -138,5 +158,5 @@ export function LastEntryBar({ isNarrow }) {
 const styles = StyleSheet.create({
   bar: { height: STRIP_HEIGHT, paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
   name: { flex: 1, paddingLeft: SPACING.xs },
-  chip: { flexShrink: 1, maxWidth: 76 },
+  chip: { flexShrink: 1, maxWidth: 76, paddingHorizontal: 2 },
 });

@@ -52,13 +52,21 @@ export function PositionNotice() {
           actions,
         }
       );
-    const distanceM = stop.stationPosition ? getDistanceM(stop.stationPosition, fix) : 0;
-    return (
-      distanceM > STATION_TOLERANCE_M && {
-        message: `You are ${formatDistance(distanceM)} from the station, so its position is used.`,
-        actions: [{ label: 'Use my position', onPress: () => surveys.setStopPosition(stopRef, fix, 'gps') }],
-      }
-    );
+    const fixAction = {
+      label: 'Use my position',
+      onPress: () => surveys.setStopPosition(stopRef, fix, 'gps'),
+    };
+    if (!hasPosition(stop)) {
+      return (
+        elapsedSeconds >= FIX_GRACE_SECONDS && {
+          message: 'This stop has no position yet.',
+          actions: [fixAction, actions[1]],
+        }
+      );
+    }
+    const distanceM = getDistanceM(stop, fix);
+    const message = `You are ${formatDistance(distanceM)} from the station, so its position is used.`;
+    return distanceM > STATION_TOLERANCE_M && { message, actions: [fixAction] };
   }
 
   const notice = isOpen(stop) && isCounted(stop) && getNotice();

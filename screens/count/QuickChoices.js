@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Chip } from '../../components/Chip.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { Row, Stack } from '../../components/Stack.js';
@@ -11,16 +11,21 @@ import { useActiveObservation, useCount, useViewState } from './CountContext.js'
 
 const DIGIT_ROWS = ['12345', '67890'];
 
-/** The first digit replaces the count and each further digit is appended. Every digit is stored as it is typed. */
-function CountKeypad({ onChange }) {
+/**
+ * The first digit replaces the count and each further digit is appended. Every digit is stored as it is typed; a
+ * number that is out of range restores the initial count.
+ */
+function CountKeypad({ value, onChange }) {
   const styles = useStyles();
   const typedCountRef = useRef(0);
+  const [initialCount] = useState(value);
 
   async function appendDigit(digit) {
     const count = typedCountRef.current * 10 + Number(digit);
     typedCountRef.current = count;
-    await onChange(count).catch((error) => {
+    await onChange(count).catch(async (error) => {
       typedCountRef.current = 0;
+      await onChange(initialCount);
       throw error;
     });
   }
@@ -53,7 +58,7 @@ function QuickChoicesPanel({ field }) {
   return (
     <Stack gap="xs" style={styles.panel}>
       {field === 'count' ? (
-        <CountKeypad key={observation.id} onChange={setValue} />
+        <CountKeypad key={observation.id} value={observation.count} onChange={setValue} />
       ) : (
         <ChipGroup {...groupProps} value={observation[field]} onChange={chooseValue} />
       )}

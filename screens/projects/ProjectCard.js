@@ -8,7 +8,8 @@ import { DownloadButton, DownloadStatus, useDownloadState } from './DownloadStat
 
 export function ProjectCard({ project }) {
   const navigation = useNavigation();
-  const isReady = useDownloadState(project.id) === 'ready';
+  const downloadState = useDownloadState(project.id);
+  const isReady = downloadState === 'ready';
   const { label, icon } = getSurveyType(project);
   return (
     <Card testID={`project-${project.id}`} completed={isReady}>
@@ -20,7 +21,7 @@ export function ProjectCard({ project }) {
       />
       <Row wrap>
         <DownloadStatus projectId={project.id} style={styles.status} />
-        {!isReady && <DownloadButton project={project} />}
+        {!isReady && downloadState !== 'downloading' && <DownloadButton project={project} />}
       </Row>
     </Card>
   );

@@ -3,7 +3,7 @@ import { createFieldValuesSchema, getStopFields } from '../../models/fieldDefini
 import { formatInteger } from '../../models/labels.js';
 import { LIMITS } from '../../models/limits.js';
 import * as observations from '../../models/observations.js';
-import { isOpen, pauseStop, resetStop, setStopTimer, startStop } from '../../models/stopLifecycle.js';
+import { pauseStop, restartCount, setStopTimer, startStop } from '../../models/stopLifecycle.js';
 import { applyFix, setStopPosition, setStopStation } from '../../models/stopPosition.js';
 import { runTimer } from '../../models/timer.js';
 import { parseUserInput, UserFacingError } from '../../models/UserFacingError.js';
@@ -80,7 +80,7 @@ export function createEntryActions({ editSurvey, getStop, getStops, saveStop }) 
 
     pauseTimer: (stopRef) => updateStop(stopRef, (stop, _protocol, now) => pauseStop(stop, now)),
 
-    restartCount: (stopRef) => updateStop(stopRef, (stop) => (isOpen(stop) ? resetStop(stop) : stop)),
+    restartCount: (stopRef) => updateStop(stopRef, restartCount),
 
     applyFix: (stopRef, fix) =>
       updateStop(stopRef, (stop, protocol, now) => applyFix(stop, protocol, fix, now)),

@@ -101,7 +101,7 @@ export function createRouteActions(repository, { userId, clock, projects, statio
         await advanceRoute(survey, now);
       }),
 
-    /** Ends or drops the open stop and adds a waiting one at `station`, which is null for a stop off the route. */
+    /** Ends a started stop and waits at `station`, which is null for a stop off the route. */
     goToStation: (surveyId, station) =>
       editSurvey(surveyId, async (survey, now) => {
         const stopLimit = getStopLimit(survey.protocol);
@@ -110,8 +110,13 @@ export function createRouteActions(repository, { userId, clock, projects, statio
             `This project allows up to ${formatQuantity(stopLimit, 'stop')} in a survey.`,
           );
         }
-        await closeOpenStops(repository, surveyId, now);
-        await saveStop(createNextStop(survey, station));
+        const waitingStop = getStops(surveyId).find(isWaiting);
+        if (!waitingStop) await closeOpenStops(repository, surveyId, now);
+        await saveStop(
+          waitingStop
+            ? lifecycle.createStop({ ...waitingStop, survey, station })
+            : createNextStop(survey, station),
+        );
         await markInProgress(survey, now);
       }),
 

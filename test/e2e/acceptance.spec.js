@@ -27,6 +27,8 @@ test(
   async ({ app }) => {
     const card = app.getProjectCard(POINT_COUNT_PROJECT);
     await app.pressButtons('Browse projects');
+    await app.fillFields({ 'Search projects': 'POINT valley' });
+    await expect(app.getByTestId(/^project-/)).toHaveCount(1);
     await expect(card).toContainText('Not downloaded');
     await controlFaultProxy(app.userId, 'stall');
     await card.getByRole('button', { name: 'Join' }).click();
@@ -147,7 +149,7 @@ test.describe('with a downloaded project', () => {
       await app.pressButtons('Next stop');
       await expect(app.getControl('Beaver Pond', 'heading')).toBeVisible();
       await expect(app.getText('Stop 2 of 6')).toBeVisible();
-      await expect(app.count.mapLabel).toHaveText('Beaver Pond: 300 m NNE (30°)');
+      await expect(app.count.mapLabel).toHaveText('300 m NNE (30°) to Beaver Pond');
       await app.advanceClock(240);
       await expect(app.count.timer).toHaveText('5:00');
       await expect(app.getControl('American Robin, 0 at this stop')).toBeVisible();

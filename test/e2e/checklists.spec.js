@@ -7,6 +7,8 @@ test('setup validates its fields, and double taps act once', async ({ app }) => 
   await app.joinProject();
   await app.openProject();
   await app.pressButtons('Start survey');
+  await app.fillFields({ Date: '2027-01-02' });
+  await expect(app.getText('This date is outside the season')).toBeVisible();
   await app.fillFields({
     Date: '01/02/2027',
     'Start time': '25:00',
@@ -30,6 +32,9 @@ test('setup validates its fields, and double taps act once', async ({ app }) => 
   await app.count.getSpeciesButton('AMRO').dblclick();
   await app.getControl('Next stop').dblclick({ delay: 60 });
   await expect(app.getText('Stop 2 of 6')).toBeVisible();
+  await app.getControl('Start count').dblclick({ delay: 60 });
+  await expect(app.getControl('Pause')).toBeVisible();
+  await app.pressButtons('More', 'Restart count');
   await app.finishSurvey();
   await app.getControl('Yes', 'radio').click();
   await app.getControl('Submit').dblclick({ delay: 60 });
@@ -65,6 +70,9 @@ test('a draft can be corrected, exported and submitted after leaving the project
   await app.pressButtons('Next stop', 'Start count');
   await app.finishSurvey();
   await expect(app.getByTestId('review-stop')).toContainText(['3 birds, 3 species', 'Nothing detected']);
+  await app.pressButtons('More', 'Edit date, time and observers');
+  await app.fillFields({ Observers: 3 });
+  await app.pressButtons('Save');
   await app.fillFields({ Comment: '=windy, then calm' });
   await app.pressButtons('Save draft');
   await expect(app.checklistCard).toContainText('Draft');
@@ -102,6 +110,7 @@ test('a draft can be corrected, exported and submitted after leaving the project
   expect(await readServerSurveys(app.userId)).toMatchObject([
     {
       comment: '=windy, then calm',
+      observers: 3,
       stops: [
         { observations: [{ count: 900, distanceBand: 1 }, { speciesCode: 'REVI' }] },
         { skipped: false, observations: [] },

@@ -78,6 +78,18 @@ describe('position', () => {
     expect(getStop().accuracyM).toBe(9);
   });
 
+  test('a first fix long after the count is not stored, but one after a backward clock change is', async () => {
+    await startSurvey({ routeId: null });
+    await phone.advanceSeconds(6 * 3600);
+    await supplyFix(ORIGIN, 5);
+    expect(getStop().lat).toBeNull();
+
+    await startSurvey({ routeId: null });
+    phone.clock.jumpBy(-3600000);
+    await supplyFix(ORIGIN, 5);
+    expect(getStop().lat).toBe(ORIGIN.lat);
+  });
+
   test.each([
     ["the previous stop's fix", ORIGIN, 5, 0],
     ['a fix from the approach', buildStation(2), 5, 10],
@@ -127,6 +139,27 @@ describe('route', () => {
     await phone.stores.stations.updateStation('test-project', 'station-4', { active: false });
     for (let index = 0; index < 6; index += 1) await advanceStop();
     expect(listStationNames()).toEqual(['Station 3', 'Station 5', 'Station 1', 'Station 2']);
+  });
+
+  test('a stop and a draft can be deleted, but not the only stop or a submitted survey', async () => {
+    await startSurvey();
+    await advanceStop();
+    await phone.surveys.deleteStop(phone.surveys.getStops(surveyId)[0]);
+    await expect(phone.surveys.deleteStop(getStop())).rejects.toThrow('at least one stop');
+    await phone.launchApp();
+    expect(listStationNames()).toEqual(['Station 2']);
+    await phone.surveys.deleteSurvey(surveyId);
+    expect([...phone.device.items.keys()].filter((key) => key.includes(surveyId))).toEqual([]);
+    await expect(phone.surveys.deleteSurvey(await phone.submitCount())).rejects.toThrow("can't be changed");
+  });
+
+  test('a start time that is corrected after a restart becomes the time of the first stop', async () => {
+    await startSurvey({ date: '2027-06-01', startTime: '06:00' });
+    await phone.surveys.restartCount(getStop());
+    await phone.advanceSeconds(1800);
+    await tapSpecies('AMRO');
+    await phone.surveys.updateSurvey(surveyId, { startTime: '06:30' });
+    expect((await phone.surveys.readChecklist(surveyId)).stops[0].localTime).toBe('06:30');
   });
 
   test('maxStops includes skipped stops', async () => {
@@ -180,7 +213,7 @@ describe('route', () => {
     await phone.advanceSeconds(600);
     await phone.submitSurvey(surveyId);
     const { survey, stops } = await phone.surveys.readChecklist(surveyId);
-    expect([survey.date, getSurveyDurationMinutes(stops)]).toEqual(['2027-04-10', 70]);
+    expect([survey.date, getSurveyDurationMinutes(stops, survey.protocol)]).toEqual(['2027-04-10', 70]);
     expect(stops[1]).toMatchObject({ localDate: '2027-04-11', localTime: '00:45' });
   });
 
