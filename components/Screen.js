@@ -56,6 +56,8 @@ export function PageList(listProps) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={7}
+      // On Android, clipping would detach a native map in the header.
+      removeClippedSubviews={false}
       contentContainerStyle={[styles.column, styles.content, styles.list]}
       {...listProps}
     />

@@ -71,8 +71,8 @@ export const tileSourceSchema = z.object({
     .string()
     .max(500)
     .regex(
-      /^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})([^\s{}]|\{[xyz]\})+$/,
-      'The template must be an http(s) address whose only placeholders are {z}, {x} and {y}.',
+      /^(https:\/\/|http:\/\/(?=(127\.0\.0\.1|localhost)[:/]))(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})([^\s{}]|\{[xyz]\})+$/,
+      'The template must be an https address whose only placeholders are {z}, {x} and {y}.',
     ),
   maxZoom: createIntegerSchema(1, 22),
   attribution: z.string().trim().min(1).max(300),

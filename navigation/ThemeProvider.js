@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
@@ -36,6 +37,7 @@ export function ThemeProvider({ children }) {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} hidden={theme.id === 'night'} />
+      <NavigationBar style="auto" />
       <ThemeChoiceContext value={choice}>{children}</ThemeChoiceContext>
     </ThemeContext>
   );

@@ -25,10 +25,21 @@ export function createLocationStore({ location, clock }) {
   }
 
   const sensors = {
-    fix: { holderCount: 0, subscription: null, subscribe: () => location.watchPosition(setFix) },
+    fix: {
+      holderCount: 0,
+      subscription: null,
+      subscribe: () => location.watchPosition(setFix, () => stopSensor('fix')),
+    },
     heading: { holderCount: 0, subscription: null, subscribe: () => location.watchHeading(setHeading) },
   };
   const isHeld = () => Object.values(sensors).some((sensor) => sensor.holderCount > 0);
+
+  /** The next access check restarts a sensor that stopped with an error. */
+  function stopSensor(stateKey) {
+    sensors[stateKey].subscription?.remove();
+    sensors[stateKey].subscription = null;
+    store.setState({ [stateKey]: null });
+  }
 
   /** Polls the access state, because switching location on from quick settings raises no event. */
   async function updateSensors() {
@@ -42,9 +53,7 @@ export function createLocationStore({ location, clock }) {
       if (sensor.holderCount > 0 && store.getState().access === 'granted') {
         sensor.subscription ??= await sensor.subscribe().catch(() => null);
       } else {
-        sensor.subscription?.remove();
-        sensor.subscription = null;
-        store.setState({ [stateKey]: null });
+        stopSensor(stateKey);
       }
     }
     if (!isRecentFix(store.getState().fix, clock.now())) store.setState({ fix: null });

@@ -120,7 +120,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   topRight: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
-  bottomLeft: { position: 'absolute', bottom: SPACING.xxl, left: SPACING.xs },
+  // Above the scale bar and the logo of a native map.
+  bottomLeft: { position: 'absolute', bottom: 40, left: SPACING.xs },
   button: {
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,

@@ -27,6 +27,14 @@ function getRegion(camera, size) {
 const getRegionZoom = ({ longitudeDelta }, size) =>
   Math.log2((360 * size.width) / (TILE_SIZE * ((longitudeDelta + 360) % 360)));
 
+/** Android terminates when it scales a reply that is not an image, so there only saved tiles are scaled. */
+function getTileProps({ source, cache, isSaved }) {
+  const maxZoom = getMaxTileZoom(source);
+  if (isSaved)
+    return { maximumNativeZ: maxZoom, offlineMode: true, tileCachePath: cache.getDirectoryUri(source) };
+  return Platform.OS === 'android' ? { maximumZ: maxZoom } : { maximumNativeZ: maxZoom };
+}
+
 /** Orders `keys` by first appearance: on Android, inserting a map child before another corrupts both. */
 function useAppendOnlyOrder(keys) {
   const [orderedKeys, setOrderedKeys] = useState(keys);
@@ -58,7 +66,10 @@ function NativeMapView({
 
   // A marker is remounted when its look changes, and after a drag so that a refused position is reverted.
   const pinsByKey = new Map(
-    pins.map((pin) => [[pin.id, pin.label, pin.id === selectedPinId, dragCounts[pin.id]].join('/'), pin]),
+    pins.map((pin) => [
+      [pin.id, pin.label, pin.dimmed, pin.id === selectedPinId, dragCounts[pin.id]].join('/'),
+      pin,
+    ]),
   );
   const pinKeys = useAppendOnlyOrder([...pinsByKey.keys()]);
 
@@ -74,14 +85,11 @@ function NativeMapView({
 
   useImperativeHandle(ref, () => ({
     recenterMap,
-    changeZoom(step) {
-      const { latitudeDelta, longitudeDelta } = regionRef.current;
-      const scale = Math.min(2 ** -step, 90 / latitudeDelta, 180 / longitudeDelta);
-      moveToRegion({
-        ...regionRef.current,
-        latitudeDelta: latitudeDelta * scale,
-        longitudeDelta: longitudeDelta * scale,
-      });
+    async changeZoom(step) {
+      const { zoom, altitude } = await mapRef.current.getCamera();
+      mapRef.current.setCamera(
+        Platform.OS === 'ios' ? { altitude: altitude / 2 ** step } : { zoom: zoom + step },
+      );
     },
     getPositionAtPoint: async (point) => toPosition(await mapRef.current.coordinateForPoint(point)),
   }));
@@ -113,9 +121,10 @@ function NativeMapView({
       handlers.onPress(toPosition(nativeEvent.coordinate));
   }
 
-  /** Ring labels and the observer are markers too, and would otherwise swallow a tap on Android. */
-  function handleDecorationPress({ nativeEvent }) {
-    if (Platform.OS === 'android') handlers.onPress(toPosition(nativeEvent.coordinate));
+  /** Ring labels and the observer are markers too. Their event has the marker's position, not the finger's. */
+  function handleDecorationPress({ timeStamp }) {
+    markerPressTimeRef.current = timeStamp;
+    handlers.onPress(null);
   }
 
   function handlePinPress(pressedPin, { timeStamp }) {
@@ -150,17 +159,7 @@ function NativeMapView({
       onPress={handleMapPress}
       onRegionChangeComplete={handleRegionChange}
     >
-      {tiles && (
-        <UrlTile
-          urlTemplate={tiles.source.urlTemplate}
-          maximumNativeZ={getMaxTileZoom(tiles.source)}
-          zIndex={-1}
-          {...(tiles.isSaved && {
-            offlineMode: true,
-            tileCachePath: tiles.cache.getDirectoryUri(tiles.source),
-          })}
-        />
-      )}
+      {tiles && <UrlTile urlTemplate={tiles.source.urlTemplate} zIndex={-1} {...getTileProps(tiles)} />}
       {rings?.radiiM.map((radiusM) => (
         <Fragment key={radiusM}>
           <Circle
@@ -179,7 +178,7 @@ function NativeMapView({
       <NativeObserverMarker
         observer={observer}
         fallbackPosition={toPosition(initialRegion)}
-        viewRotation={Platform.OS === 'ios' ? (observer?.heading ?? 0) - bearing : 0}
+        rotation={(observer?.heading ?? 0) - bearing}
         onPress={handleDecorationPress}
       />
       {pinKeys.map((key) => (

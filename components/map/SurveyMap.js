@@ -78,7 +78,7 @@ export function SurveyMap({
   const styles = useStyles();
   const frameRef = useRef(null);
   const rendererRef = useRef(null);
-  const touchStartRef = useRef({ time: -Infinity });
+  const touchStartRef = useRef(null);
   const [size, setSize] = useState(null);
   const [dragPosition, setDragPosition] = useState(null);
   const observer = useStoreState('location', useShallow(selectObserver));
@@ -87,27 +87,30 @@ export function SurveyMap({
   const { Renderer, onUnavailable } = useRenderer(hasBaseMap);
   const bearing = (rotatable && headingUp && observer?.heading) || 0;
 
-  useImperativeHandle(ref, () => ({
-    previewPosition: setDragPosition,
-    async getPositionAtPagePoint({ pageX, pageY }) {
-      const [, , width, height, left, top] = await new Promise((resolve) =>
-        frameRef.current.measure((...frame) => resolve(frame)),
-      );
-      const [x, y] = [pageX - left, pageY - top];
-      return Math.min(x, y, width - x, height - y) >= 0
-        ? rendererRef.current.getPositionAtPoint({ x, y })
-        : null;
-    },
-  }));
+  async function getPositionAtPagePoint({ pageX, pageY }) {
+    const [, , width, height, left, top] = await new Promise((resolve) =>
+      frameRef.current.measure((...frame) => resolve(frame)),
+    );
+    const [x, y] = [pageX - left, pageY - top];
+    return Math.min(x, y, width - x, height - y) >= 0
+      ? rendererRef.current.getPositionAtPoint({ x, y })
+      : null;
+  }
 
-  const handlePress = useLatestCallback((position) => {
-    const isSameTouch = performance.now() - touchStartRef.current.time < MAX_PRESS_DELAY_MS;
-    const { onPress } = isSameTouch ? touchStartRef.current : handlers;
-    touchStartRef.current = { time: -Infinity };
-    reportErrors(() => onPress?.(position));
+  useImperativeHandle(ref, () => ({ previewPosition: setDragPosition, getPositionAtPagePoint }));
+
+  // A renderer reports null if it does not know the position of a press.
+  const handlePress = useLatestCallback((reportedPosition) => {
+    const touch =
+      performance.now() - touchStartRef.current?.time < MAX_PRESS_DELAY_MS ? touchStartRef.current : null;
+    touchStartRef.current = null;
+    reportErrors(async () => {
+      const position = reportedPosition ?? (touch && (await getPositionAtPagePoint(touch)));
+      if (position) await (touch ?? handlers).onPress?.(position);
+    });
   });
-  const handleTouchStart = useLatestCallback(() => {
-    touchStartRef.current = { time: performance.now(), onPress: handlers.onPress };
+  const handleTouchStart = useLatestCallback(({ nativeEvent: { pageX, pageY } }) => {
+    touchStartRef.current = { pageX, pageY, time: performance.now(), onPress: handlers.onPress };
   });
   const handlePinsPress = useLatestCallback((pinIds) =>
     handlers.onPinPress?.(pinIds.at(pinIds.includes(selectedPinId) ? pinIds.indexOf(selectedPinId) - 1 : -1)),

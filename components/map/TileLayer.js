@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import { getScreenPoint, getTileOrigin, getViewportBounds, TILE_SIZE } from '../../models/mapProjection.js';
 import { getMaxTileZoom, getTileKey, getTileUrl, iterateTiles } from '../../models/offlineAreas.js';
 import { useTheme } from '../../theme/ThemeContext.js';
+
+const SUPPORTS_BLENDING = Platform.OS !== 'android' || Platform.Version >= 29;
 
 /** Draws the saved tile, else the server's while online, else nothing, which leaves the grid visible. */
 function Tile({ tiles: { source, cache, revision, isOnline }, z, x, y, frame }) {
@@ -56,6 +58,6 @@ export function TileLayer({ viewport, tiles }) {
 
 const styles = StyleSheet.create({
   tile: { position: 'absolute' },
-  tint: { position: 'absolute', inset: 0, mixBlendMode: 'multiply' },
+  tint: { position: 'absolute', inset: 0, mixBlendMode: 'multiply', opacity: SUPPORTS_BLENDING ? 1 : 0.88 },
   pending: { opacity: 0 },
 });

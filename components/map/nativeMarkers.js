@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext.js';
 import { AppText } from '../AppText.js';
@@ -48,16 +48,15 @@ export function LabelMarker({ label, ...markerProps }) {
   );
 }
 
-/** Always mounted, and transparent without an `observer`. Apple Maps ignores `rotation`, so the view turns too. */
-export function NativeObserverMarker({ observer, fallbackPosition, viewRotation, onPress }) {
+/** Always mounted, and transparent without an `observer`. Apple Maps ignores `rotation`, so there the view turns. */
+export function NativeObserverMarker({ observer, fallbackPosition, rotation, onPress }) {
   return (
     <StaticViewMarker
       testID="observer"
       position={observer ?? fallbackPosition}
       opacity={observer ? 1 : 0}
-      flat
-      rotation={observer?.heading ?? 0}
-      viewStyle={{ transform: [{ rotate: `${viewRotation}deg` }] }}
+      rotation={rotation}
+      viewStyle={{ transform: [{ rotate: `${Platform.OS === 'ios' ? rotation : 0}deg` }] }}
       onPress={onPress}
     >
       <Icon name="arrow-up-circle" color="link" size={24} />
@@ -65,7 +64,10 @@ export function NativeObserverMarker({ observer, fallbackPosition, viewRotation,
   );
 }
 
-/** The pin is a default marker, so it stays visible and draggable where a custom view fails to draw. */
+/**
+ * The pin is a default marker, so it stays visible and draggable where a custom view fails to draw. No marker has
+ * a `zIndex`, because React Native would then reorder the map's children.
+ */
 export function NativePin({ pin, selected, labelled, onPress, onDrag, onDragEnd }) {
   const { colors } = useTheme();
   return (
@@ -75,9 +77,8 @@ export function NativePin({ pin, selected, labelled, onPress, onDrag, onDragEnd 
         identifier={pin.id}
         accessibilityLabel={pin.label}
         coordinate={toCoordinate(pin)}
-        pinColor={selected ? colors.primary : colors.link}
+        pinColor={(selected && colors.primary) || (pin.dimmed ? colors.controlBorder : colors.link)}
         opacity={pin.dimmed ? 0.55 : 1}
-        zIndex={selected ? 2 : 1}
         tracksViewChanges={false}
         stopPropagation
         draggable={Boolean(onDragEnd)}

@@ -5,6 +5,9 @@ import { clampZoom, getPositionAtPoint, getScreenPoint } from '../../models/mapP
 import { findPinsAtPoint } from './pinGeometry.js';
 
 const TAP_SLOP = 10;
+
+/** A map that only displays pins lies in a list, and must claim a drag before the list scrolls at 8 dp. */
+const LIST_PAN_SLOP = 6;
 const MAX_TAP_DURATION_MS = 5000;
 const MAX_CENTER_LATITUDE = 84;
 
@@ -58,10 +61,11 @@ export function useMapGestures({ viewport, updateViewport, pins, selectedPinId, 
     updateViewport((current) => ({ ...current, zoom: clampZoom(current.zoom + Math.log2(scaleChange)) })),
   );
 
+  const panSlop = handlers.onPinDragEnd ? TAP_SLOP : LIST_PAN_SLOP;
   const gesture = useMemo(() => {
     const tap = Gesture.Tap().maxDistance(TAP_SLOP).maxDuration(MAX_TAP_DURATION_MS).onStart(handleTap);
     const pan = Gesture.Pan()
-      .minDistance(TAP_SLOP)
+      .minDistance(panSlop)
       .averageTouches(true)
       .onBegin(handlePanBegin)
       .onChange(handlePanChange)
@@ -71,7 +75,7 @@ export function useMapGestures({ viewport, updateViewport, pins, selectedPinId, 
       Gesture.Simultaneous(pan.runOnJS(true), pinch.runOnJS(true)),
       tap.runOnJS(true).withTestId('map-tap'),
     );
-  }, [handleTap, handlePanBegin, handlePanChange, handlePanEnd, handlePinchChange]);
+  }, [panSlop, handleTap, handlePanBegin, handlePanChange, handlePanEnd, handlePinchChange]);
 
   return { gesture, draggedPin };
 }

@@ -9,40 +9,33 @@ import { createThemedStyles } from '../../theme/ThemeContext.js';
 import { CORNER_RADIUS } from '../../theme/tokens.js';
 
 const DRAG_THRESHOLD = 16;
+const MAX_TAP_DURATION_MS = 60000;
 const TEXT_PROPS = { allowFontScaling: false };
 
-/** One touch adds exactly one bird, whichever of the three gestures recognizes it first. */
-function createGestures(species, { onPress, onLongPress, onDrag, onDrop }, disabled) {
-  let activeGesture = null;
+/**
+ * Exactly one of the three gestures recognizes each touch. Unlike Pressable, which has one responder for the
+ * whole app, they also recognize overlapping touches on two buttons.
+ */
+function createGesture(species, { onPress, onLongPress, onDrag, onDrop }, disabled) {
   const getPagePoint = ({ absoluteX, absoluteY }) => ({ pageX: absoluteX, pageY: absoluteY });
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(!disabled)
-    .minDistance(DRAG_THRESHOLD)
-    .withTestId(`drag-${species.code}`)
-    .onBegin(() => {
-      activeGesture = null;
-    })
-    .onStart(() => {
-      activeGesture ??= 'drag';
-    })
-    .onUpdate((event) => activeGesture === 'drag' && onDrag(getPagePoint(event)))
-    .onEnd((event) => activeGesture === 'drag' && reportErrors(() => onDrop(species, getPagePoint(event))))
-    // A browser's click follows the end of the drag, and a press by screen reader has no touch at all.
-    .onFinalize(() =>
-      setTimeout(() => {
-        activeGesture = null;
-      }),
-    );
-  return {
-    dragGesture,
-    handlePress: () => activeGesture === null && onPress(species),
-    handleLongPress() {
-      activeGesture ??= 'long-press';
-      return activeGesture === 'long-press' && onLongPress(species);
-    },
-  };
+  const gestures = [
+    Gesture.Pan()
+      .minDistance(DRAG_THRESHOLD)
+      .onUpdate((event) => onDrag(getPagePoint(event)))
+      .onEnd((event) => reportErrors(() => onDrop(species, getPagePoint(event)))),
+    Gesture.LongPress().onStart(() => reportErrors(() => onLongPress(species))),
+    Gesture.Tap()
+      .maxDuration(MAX_TAP_DURATION_MS)
+      .shouldCancelWhenOutside(false)
+      .withTestId(`tap-${species.code}`)
+      .onStart(() => reportErrors(() => onPress(species))),
+  ];
+  return Gesture.Race(...gestures.map((gesture) => gesture.runOnJS(true).enabled(!disabled)));
 }
+
+/** A press by screen reader or keyboard has neither touches nor a click count. */
+const isPointerPress = (event) =>
+  event?.nativeEvent.changedTouches?.length > 0 || event?.nativeEvent.detail > 0;
 
 /** A tap adds the species, a long press also opens its detail, and a drag onto the map also places it. */
 export const SpeciesButton = memo(function SpeciesButton({
@@ -57,19 +50,16 @@ export const SpeciesButton = memo(function SpeciesButton({
   const styles = useStyles();
   // `fontSize` already includes the system font scale, as far as the button has room for it.
   const font = { fontSize, lineHeight: Math.round(fontSize * 1.15) };
-  const { dragGesture, handlePress, handleLongPress } = useMemo(
-    () => createGestures(species, handlers, disabled),
-    [species, handlers, disabled],
-  );
+  const gesture = useMemo(() => createGesture(species, handlers, disabled), [species, handlers, disabled]);
   return (
-    <GestureDetector gesture={dragGesture}>
+    <GestureDetector gesture={gesture}>
       <View style={styles.cell} collapsable={false}>
         <Touchable
           testID={`species-${species.code}`}
           aria-label={`${species.commonName}, ${total} at this stop`}
           disabled={disabled}
-          onPress={handlePress}
-          onLongPress={handleLongPress}
+          onPress={() => handlers.onPress(species)}
+          shouldIgnorePress={isPointerPress}
           style={[styles.button, isRecent && styles.recent, total > 0 && styles.recorded]}
         >
           <AppText numberOfLines={2} style={[font, styles.name]} {...TEXT_PROPS}>

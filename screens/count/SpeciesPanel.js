@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { STRIP_HEIGHT } from '../../components/ChipStrip.js';
+import { Collapsible } from '../../components/Collapsible.js';
 import { SearchInput } from '../../components/forms/TextField.js';
 import { SpeciesResults, useSpeciesSearch } from '../../components/observations/SpeciesResults.js';
 import { Row } from '../../components/Stack.js';
@@ -106,10 +107,10 @@ export function SpeciesPanel({ children, footer, ...layout }) {
           />
           {isSearching && <CloseSearchButton onPress={closeSearch} />}
         </Row>
-        <View style={isSearching && styles.hidden}>
+        <Collapsible collapsed={isSearching}>
           <SpeciesGrid {...buttons} {...layout} />
           {footer}
-        </View>
+        </Collapsible>
       </ScrollView>
       {isSearching && (
         <SpeciesResults
@@ -126,7 +127,6 @@ export function SpeciesPanel({ children, footer, ...layout }) {
 const styles = StyleSheet.create({
   column: { flexGrow: 1 },
   collapsed: { flexGrow: 0, flexShrink: 0 },
-  hidden: { display: 'none' },
   searchRow: { height: STRIP_HEIGHT + SPACING.xs, paddingHorizontal: SPACING.xs },
   selector: { minWidth: '48%' },
   input: { flex: 1, paddingHorizontal: SPACING.sm },

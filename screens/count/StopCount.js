@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { Collapsible } from '../../components/Collapsible.js';
 import { useRoutes } from '../../stores/hooks.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { useTheme } from '../../theme/ThemeContext.js';
@@ -30,7 +31,7 @@ export function StopCount({ survey, stopId, download }) {
   const insets = useSafeAreaInsets();
 
   const stopRef = useMemo(() => ({ surveyId: survey.id, id: stopId }), [survey.id, stopId]);
-  const count = useMemo(() => {
+  const countContext = useMemo(() => {
     const route = routes.find(({ id }) => id === survey.routeId);
     return { survey, protocol: survey.protocol, stopRef, route, routes, speciesList: download.species, view };
   }, [survey, stopRef, routes, download, view]);
@@ -47,24 +48,21 @@ export function StopCount({ survey, stopId, download }) {
 
   const stripCount = 2 + [CountToolbar, protocol.stopFields.length].filter(Boolean).length;
   const layout = size && getCountLayout({ ...size, stripCount, textScale, fontScale });
-  const hiddenWhileSearching = isSearching && styles.hidden;
   return (
-    <CountContext value={count}>
+    <CountContext value={countContext}>
       <CountSignals />
       <CountHeader />
-      <View style={hiddenWhileSearching}>
-        {CountInstruction && <CountInstruction stopRef={stopRef} protocol={protocol} />}
-      </View>
+      {CountInstruction && !isSearching && <CountInstruction stopRef={stopRef} protocol={protocol} />}
       <View testID="count-body" style={styles.body} onLayout={handleLayout}>
         {layout && (
           <SpeciesPanel {...layout} mapRef={mapRef} footer={layout.overflows && <StopFieldsStrip />}>
-            <View style={[styles.mapArea, hiddenWhileSearching]}>
+            <Collapsible collapsed={isSearching} style={styles.mapArea}>
               {!layout.overflows && <StopFieldsStrip />}
               <PositionNotice />
               <CountMap mapRef={mapRef} />
               {CountToolbar && <CountToolbar stopRef={stopRef} protocol={protocol} />}
               <LastEntryBar isNarrow={layout.columnCount < 4} />
-            </View>
+            </Collapsible>
           </SpeciesPanel>
         )}
       </View>
@@ -76,5 +74,4 @@ export function StopCount({ survey, stopId, download }) {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   mapArea: { flexGrow: 1 },
-  hidden: { display: 'none' },
 });

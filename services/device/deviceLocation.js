@@ -21,19 +21,22 @@ export const deviceLocation = {
 
   requestAccess: async () => classifyAccess(await Location.requestForegroundPermissionsAsync()),
 
-  watchPosition: (onFix) =>
-    Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>
-      onFix({
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracyM: coords.accuracy > 0 ? Math.ceil(coords.accuracy) : -1,
-        timestamp,
-      }),
+  watchPosition: (onFix, onError) =>
+    Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      ({ coords, timestamp }) =>
+        onFix({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyM: coords.accuracy > 0 ? Math.ceil(coords.accuracy) : -1,
+          timestamp,
+        }),
+      onError,
     ),
 
-  /** `trueHeading` is negative while the device has no position from which to derive the declination. */
+  /** `trueHeading` is -1 while the device has no position from which to derive the declination. */
   watchHeading: (onHeading) =>
     Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
-      onHeading(trueHeading >= 0 ? trueHeading : magHeading),
+      onHeading(trueHeading === -1 ? magHeading : (trueHeading + 360) % 360),
     ),
 };

@@ -106,6 +106,35 @@ test('pins can be dropped, selected when they overlap, dragged and refused when 
   await expect(app.getControl('Distance band: Over 100 m')).toBeVisible();
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('overlapping taps of two thumbs add two birds, and the keyboard adds one', async ({
+    app,
+    page,
+    context,
+  }) => {
+    const session = await context.newCDPSession(page);
+    const boxes = await Promise.all(
+      ['AMRO', 'REVI'].map((code) => app.count.getSpeciesButton(code).boundingBox()),
+    );
+    const [left, right] = boxes.map(({ x, y }, id) => ({ id, x: x + 20, y: y + 20 }));
+    for (const [type, touchPoints] of [
+      ['touchStart', [left]],
+      ['touchStart', [left, right]],
+      ['touchEnd', [left]],
+      ['touchEnd', []],
+    ]) {
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await app.count.getSpeciesButton('AMCR').tap();
+    await app.count.getSpeciesButton('SOSP').press('Enter');
+    await expect
+      .poll(async () => (await app.count.readObservations()).map(({ speciesCode }) => speciesCode))
+      .toEqual(['AMRO', 'REVI', 'AMCR', 'SOSP']);
+  });
+});
+
 test('a slipped tap adds one bird, and heading-up mode stores the true bearing', async ({ app }) => {
   const { x, y, width, height } = await app.count.getSpeciesButton('AMRO').boundingBox();
   await app.count.dragTo(app.count.getSpeciesButton('AMRO'), { x: x + width - 8, y: y + height / 2 });

@@ -1,19 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { Vibration } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import MapView from 'react-native-maps';
 import { ORIGIN } from '../support/builders.js';
-import {
-  advanceTime,
-  pressControls,
-  productionServices,
-  renderApp,
-  renderCount,
-} from './support/renderApp.js';
+import { advanceTime, pressControls, productionServices, renderCount } from './support/renderApp.js';
 
 const countWakeLocks = () => activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
 
@@ -47,15 +42,25 @@ test('timer ticks render neither the map nor the species grid, and write nothing
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
+test('a touch that reaches both the gesture handler and the button adds one bird', async () => {
+  const { getStop } = await renderCount();
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('tap-SOSP'));
+    fireEvent.press(screen.getByTestId('species-SOSP'), { nativeEvent: { changedTouches: [{}] } });
+  });
+  await advanceTime();
+  expect(getStop().observations.map(({ speciesCode }) => speciesCode)).toEqual(['AMRO', 'SOSP']);
+});
+
 test('an entry pulses, and a phase change and expiry each vibrate once in their own pattern', async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
-  const { surveys } = await renderApp();
-  surveys.getSurvey('running-survey').protocol.phases = [180, 120].map((durationSeconds, index) => ({
+  const phases = [180, 120].map((durationSeconds, index) => ({
     id: `phase-${index}`,
     name: 'Phase',
     durationSeconds,
   }));
-  await pressControls('Resume', /^Song Sparrow, 0/);
+  await renderCount({ protocol: { phases } });
+  await pressControls(/^Song Sparrow, 0/);
   expect([impactAsync.mock.calls.length, vibrate.mock.calls.length]).toEqual([1, 0]);
   for (const expectedCount of [1, 2, 2]) {
     await advanceTime(115000);

@@ -42,6 +42,7 @@ test('the map has labelled rings, default draggable pins and no camera or tap si
     [undefined, true, true],
   ]);
 
+  expect(screen.UNSAFE_getAllByType(Marker).filter(({ props }) => props.zIndex)).toEqual([]);
   const customMarkers = screen.UNSAFE_getAllByType(Marker).filter(({ props }) => props.children);
   for (const marker of customMarkers) await emitEvent(marker.props.children, 'onLayout');
   await advanceTime(500);
@@ -63,10 +64,25 @@ test('a map press places the last bird, and a press on a pin places none', async
 test('a late map press places the bird that was active when the finger came down', async () => {
   const { getStop } = await renderReadyCount();
   await pressControls(/^Song Sparrow, 0/);
-  await emitEvent(screen.getByTestId('map'), 'onTouchStart');
+  await emitEvent(screen.getByTestId('map'), 'onTouchStart', { nativeEvent: {} });
   await pressControls(/^Barred Owl, 0/);
   await emitEvent(getMap(), 'onPress', createEvent(30));
   expect(getStop().observations.map(({ distanceM }) => distanceM)).toEqual([80, 30, null]);
+});
+
+test('a press on a ring label places the bird under the finger, not on the ring', async () => {
+  const { getStop } = await renderReadyCount();
+  await pressControls(/^Song Sparrow, 0/);
+  screen
+    .getByTestId('map')
+    .parent.instance.measure.mockImplementationOnce((callback) => callback(0, 0, 390, 300, 0, 100));
+  const coordinateForPoint = jest
+    .spyOn(getMap().instance, 'coordinateForPoint')
+    .mockResolvedValue(createEvent(57).nativeEvent.coordinate);
+  await emitEvent(screen.getByTestId('map'), 'onTouchStart', { nativeEvent: { pageX: 200, pageY: 320 } });
+  await emitEvent(screen.UNSAFE_getAllByType(Marker)[0], 'onPress', createEvent(50));
+  expect(coordinateForPoint).toHaveBeenCalledWith({ x: 200, y: 220 });
+  expect(getStop().observations[1].distanceM).toBe(57);
 });
 
 test('a marker that changes is appended after the others, and a refused far drag is reverted', async () => {
@@ -91,9 +107,12 @@ test('a marker that changes is appended after the others, and a refused far drag
 });
 
 test('saved tiles are read in offline mode and scaled past the deepest saved zoom', async () => {
-  const { surveys, offlineAreas } = await renderApp();
-  const [{ tileSource }] = offlineAreas.getState().areas;
-  surveys.getSurvey('running-survey').protocol.tileSource = tileSource;
+  const tileSource = {
+    urlTemplate: 'https://tiles.example/{z}/{x}/{y}.png',
+    maxZoom: 9,
+    attribution: 'Example',
+  };
+  await renderApp({ protocol: { tileSource } });
   act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false }));
   await pressControls('Resume');
   await emitMapReady();

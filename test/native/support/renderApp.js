@@ -47,12 +47,17 @@ export async function pressControls(...names) {
   }
 }
 
-/** Starts the production app on the stored data of the version 1 fixture, or as a fresh install. */
-export async function renderApp({ isFreshInstall = false, ...serviceOverrides } = {}) {
+/** Starts the production app on the version 1 fixture. `protocol` changes that of its running survey. */
+export async function renderApp({ isFreshInstall = false, protocol, ...serviceOverrides } = {}) {
   jest.useFakeTimers({ now: fixture.savedAt });
   jest.clearAllMocks();
   await AsyncStorage.clear();
-  if (!isFreshInstall) await AsyncStorage.multiSet(Object.entries(fixture.items));
+  if (!isFreshInstall) {
+    const surveyKey = 'v1/users/user-a/surveys/running-survey';
+    const survey = JSON.parse(fixture.items[surveyKey]);
+    Object.assign(survey.protocol, protocol);
+    await AsyncStorage.multiSet(Object.entries({ ...fixture.items, [surveyKey]: JSON.stringify(survey) }));
+  }
   const services = { ...productionServices, ...serviceOverrides };
   render(<App services={services} />);
   await advanceTime();

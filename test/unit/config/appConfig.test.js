@@ -33,6 +33,8 @@ test('the native configuration asks only for permissions in use and raises the s
   ]);
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
     'NSLocationWhenInUseUsageDescription',
+    // Never requested, but the App Store requires it because expo-location links Core Motion.
+    'NSMotionUsageDescription',
   ]);
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('pipitpoint');
   expect(android.gradleProperties).toContainEqual({
