@@ -42,6 +42,7 @@ export default [
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // The resolver of eslint-plugin-import does not read `exports` maps, so it checks relative paths only.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-named-as-default-member': 'off',
     },
   },

@@ -1,8 +1,21 @@
 /** Dependencies that ship only as ES modules or as untranspiled source. */
 const TRANSFORMED_PACKAGES = [
-  ...['uuid', 'p-limit', 'yocto-queue', 'p-timeout', 'p-retry', 'is-network-error', 'oauth4webapi'],
-  ...['expo[^/]*', '@expo', 'jest-expo', 'react-native[^/]*', '@react-native[^/]*', '@react-navigation'],
-  ...['standard-navigation', 'ensure-string', '@exodus/bytes'],
+  'uuid',
+  'p-limit',
+  'yocto-queue',
+  'p-timeout',
+  'p-retry',
+  'is-network-error',
+  'oauth4webapi',
+  'expo[^/]*',
+  '@expo',
+  'jest-expo',
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'ensure-string',
+  '@exodus/bytes',
 ];
 
 const getIgnorePatterns = (packageNames) => [`/node_modules/(?!(${packageNames.join('|')})/)`];

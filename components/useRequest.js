@@ -1,28 +1,16 @@
-import { useEffect, useState } from 'react';
+import useSWR from 'swr';
 import { useStoreState } from '../stores/StoresContext.js';
 
-/** Calls the memoized `request` whenever the device is online. Returns `{data, error, isOnline, retry}`. */
-export function useRequest(request) {
+const SWR_OPTIONS = { revalidateOnFocus: false, shouldRetryOnError: false, dedupingInterval: 0 };
+
+/** Fetches server data under `key` while the device is online, and again after a new sign-in. */
+export function useRequest(key, sendRequest) {
   const isOnline = useStoreState('network', (state) => state.isOnline);
-  const [attemptNumber, setAttemptNumber] = useState(1);
-  const [result, setResult] = useState({});
-
-  useEffect(() => {
-    if (!isOnline) return undefined;
-    let isCurrent = true;
-    request().then(
-      (data) => isCurrent && setResult({ data }),
-      (error) => isCurrent && setResult({ error }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [request, isOnline, attemptNumber]);
-
-  function retry() {
-    setResult({});
-    setAttemptNumber(attemptNumber + 1);
-  }
-
-  return { ...result, isOnline, retry };
+  const authUserId = useStoreState('account', (state) => state.authUserId);
+  const { data, error, isValidating, mutate } = useSWR(
+    isOnline ? [key, authUserId] : null,
+    () => sendRequest(),
+    SWR_OPTIONS,
+  );
+  return { data, error: isValidating ? undefined : error, isOnline, retryRequest: () => mutate() };
 }

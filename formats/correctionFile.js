@@ -1,3 +1,4 @@
+import { formatInteger } from '../models/labels.js';
 import { observationSchema } from '../models/surveySchema.js';
 import { getSeparatorHint, parseNumber, parseWholeNumber } from './cellValues.js';
 import { getHeaderKey, readCsvTable } from './csvReader.js';
@@ -21,7 +22,7 @@ const TABLE = {
     stopId: { headers: ['stopid'] },
   },
   maxRecords: MAX_CORRECTIONS,
-  limitMessage: `A file can hold up to ${MAX_CORRECTIONS.toLocaleString('en')} corrections.`,
+  limitMessage: `A file can hold up to ${formatInteger(MAX_CORRECTIONS)} corrections.`,
 };
 
 const allowEmpty = (parseText) => (text) => (text === '' || text === 'NA' ? null : parseText(text));

@@ -63,7 +63,13 @@ function getChecklistCells({ survey, stop, locationName, distanceMiles }) {
     .map((entry) => entry.join(': '));
   const [stateCode, countryCode, areaAcres] = [null, null, null];
   return [
-    ...[locationName, stop.lat, stop.lng, `${month}/${day}/${year}`, stop.localTime, stateCode, countryCode],
+    locationName,
+    stop.lat,
+    stop.lng,
+    `${month}/${day}/${year}`,
+    stop.localTime,
+    stateCode,
+    countryCode,
     PROTOCOL_NAMES[survey.effortType],
     survey.observers,
     Math.max(1, Math.round(stop.effortSeconds / 60)),

@@ -1,3 +1,4 @@
+import { formatInteger } from '../models/labels.js';
 import { LIMITS } from '../models/limits.js';
 import { speciesSchema } from '../models/projectSchema.js';
 import { getSeparatorHint, isMissingValue, parseNumber, parseWholeNumber } from './cellValues.js';
@@ -28,7 +29,7 @@ const TABLE = {
     maxExpectedCount: { headers: ['maxexpectedcount', 'maximumexpectedcount', 'maxcount'] },
   },
   maxRecords: LIMITS.speciesPerProject,
-  limitMessage: `A project can have up to ${LIMITS.speciesPerProject.toLocaleString('en')} species.`,
+  limitMessage: `A project can have up to ${formatInteger(LIMITS.speciesPerProject)} species.`,
 };
 
 const getOptionalText = (text) => (isMissingValue(text) ? '' : text);

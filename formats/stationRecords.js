@@ -1,10 +1,11 @@
 // Each reader returns `{records, problems}`. A record's `values` are the texts of route, name, order, lat, lng.
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { formatInteger } from '../models/labels.js';
 import { LIMITS } from '../models/limits.js';
 import { readCsvTable } from './csvReader.js';
 import { normalizeText, rejectFile } from './textFile.js';
 
-const LIMIT_MESSAGE = `A file can hold up to ${LIMITS.stationsPerProject.toLocaleString('en')} stations. Split this one.`;
+const LIMIT_MESSAGE = `A file can hold up to ${formatInteger(LIMITS.stationsPerProject)} stations. Split this one.`;
 
 const STATION_NOUNS = ['station', 'stop', 'point', 'site', 'plot', 'waypoint', 'location'];
 const appendToNouns = (...suffixes) =>
@@ -143,7 +144,7 @@ export function readXmlStations(text) {
       'text/xml',
     ).documentElement;
   } catch {
-    return rejectFile('This GPX or KML file is damaged or incomplete. Export it again.');
+    return rejectFile('This GPX or KML file is corrupt or incomplete. Export it again.');
   }
   const getPoints = POINT_READERS.get(root.localName);
   if (!getPoints) return rejectFile('This is not a GPX, KML or CSV file.');

@@ -19,7 +19,7 @@ export const formatQuantity = (count, singular, plural = `${singular}s`) =>
 /** Joins the parts that are present with a middle dot. */
 export const joinLabels = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const formatDate = (localDate) => format(parseISO(localDate), 'd MMM yyyy');
+const formatDate = (localDate) => format(parseISO(localDate), 'd MMM yyyy');
 
 export const formatSurveyStart = ({ date, startTime }) => `${formatDate(date)}, ${startTime}`;
 
@@ -30,9 +30,9 @@ export function formatSeason({ seasonStart, seasonEnd }) {
 
 /** Formats seconds as m:ss, or h:mm:ss from one hour. */
 export function formatDuration(totalSeconds) {
-  const pad = (value) => String(value % 60).padStart(2, '0');
+  const formatTimeComponent = (value) => String(value % 60).padStart(2, '0');
   const minutes = Math.floor(totalSeconds / 60);
-  return `${minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${pad(minutes)}`}:${pad(totalSeconds)}`;
+  return `${minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${formatTimeComponent(minutes)}`}:${formatTimeComponent(totalSeconds)}`;
 }
 
 export const formatDistance = (distanceM) =>

@@ -37,4 +37,6 @@ export const localTimeSchema = z.iso.time({ precision: -1 });
 
 export const defaultToNull = (schema) => schema.nullable().default(null);
 
+export const compareByCreatedAt = (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt);
+
 export const formatInstant = (epochMs) => new Date(epochMs).toISOString();

@@ -20,7 +20,7 @@ const PROTOCOL_DEFAULTS = {
   other: { targetSpeciesOnly: false, breedingCodes: [] },
 };
 
-export const SURVEY_TYPE_IDS = Object.keys(PROTOCOL_DEFAULTS);
+const SURVEY_TYPE_IDS = Object.keys(PROTOCOL_DEFAULTS);
 
 const createUniqueListSchema = (itemSchema, maxLength, getKey) =>
   z

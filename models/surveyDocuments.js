@@ -1,6 +1,6 @@
 import { formatInstant } from './primitiveSchemas.js';
 import { stopDocumentSchema, surveyContentSchema } from './surveySchema.js';
-import { getEffortSeconds, isCompleteChecklist, summarizeStops } from './surveyTotals.js';
+import { getEffortSeconds, isCompleteChecklist, isRecorded, summarizeStops } from './surveyTotals.js';
 
 const pickSchemaFields = (schema, record) =>
   Object.fromEntries(Object.keys(schema.shape).map((fieldName) => [fieldName, record[fieldName]]));
@@ -25,20 +25,18 @@ export function createChecklist(survey, stops) {
       completeChecklist: isCompleteChecklist(survey),
       summary: summarizeStops(stops),
     },
-    stops: stops
-      .filter((stop) => stop.startedAt !== null)
-      .map((stop, index) =>
-        pickSchemaFields(stopDocumentSchema, {
-          ...stop,
-          ...getLocalStart(survey, stop),
-          order: index + 1,
-          formatVersion: survey.formatVersion,
-          userId: survey.userId,
-          projectId: survey.projectId,
-          surveyDate: survey.date,
-          effortSeconds: getEffortSeconds(stop, survey.protocol),
-        }),
-      ),
+    stops: stops.filter(isRecorded).map((stop, index) =>
+      pickSchemaFields(stopDocumentSchema, {
+        ...stop,
+        ...getLocalStart(survey, stop),
+        order: index + 1,
+        formatVersion: survey.formatVersion,
+        userId: survey.userId,
+        projectId: survey.projectId,
+        surveyDate: survey.date,
+        effortSeconds: getEffortSeconds(stop, survey.protocol),
+      }),
+    ),
   };
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatInteger } from './labels.js';
 import { FORMAT_VERSION, LIMITS } from './limits.js';
 import {
   createIntegerSchema,
@@ -15,11 +16,11 @@ import {
 } from './primitiveSchemas.js';
 import { projectSchema, speciesSchema } from './projectSchema.js';
 
-export const DETECTION_TYPES = ['heard', 'seen', 'flyover'];
+const DETECTION_TYPES = ['heard', 'seen', 'flyover'];
 export const EFFORT_TYPES = ['stationary', 'traveling', 'incidental'];
 
 const createTextSchema = (maxLength) =>
-  z.string().max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters.`);
+  z.string().max(maxLength, `Use at most ${formatInteger(maxLength)} characters.`);
 const nonNegativeIntegerSchema = z.int().min(0);
 
 export const fieldValueSchema = createTextSchema(LIMITS.fieldValueLength);

@@ -1,7 +1,10 @@
 import { isTimed } from './timer.js';
 
+/** A recorded stop was counted or skipped. Any other is still waiting, and is dropped when the survey ends. */
+export const isRecorded = (stop) => stop.startedAt !== null;
+
 /** A counted stop was surveyed; with no observations it means "nothing detected". */
-export const isCounted = (stop) => stop.startedAt !== null && !stop.skipped;
+export const isCounted = (stop) => isRecorded(stop) && !stop.skipped;
 
 export const countIndividuals = (observations) =>
   observations.reduce((total, observation) => total + observation.count, 0);
@@ -37,7 +40,7 @@ export const getObservedSpecies = (stop, { speciesCode }) =>
 export function summarizeStops(stops) {
   const observations = stops.flatMap((stop) => stop.observations);
   return {
-    stopCount: stops.filter((stop) => stop.startedAt !== null).length,
+    stopCount: stops.filter(isRecorded).length,
     skippedStopCount: stops.filter((stop) => stop.skipped).length,
     observationCount: observations.length,
     individualCount: countIndividuals(observations),

@@ -1,13 +1,15 @@
 // Pure transitions of a survey's upload state. The queue is the set of surveys whose status is `queued`.
 
-export const RETRY_DELAYS_MS = [30000, 120000, 600000, 3600000];
+const RETRY_DELAYS_MS = [30000, 120000, 600000, 3600000];
 export const MAX_FAILURE_COUNT = 5;
 
 export const getRetryDelayMs = (failureCount) => RETRY_DELAYS_MS[failureCount - 1] ?? RETRY_DELAYS_MS.at(-1);
 
 export const isEditable = (survey) => survey.status === 'draft' || survey.status === 'in_progress';
 
-export const isAwaitingUpload = (survey) => !isEditable(survey) && survey.status !== 'synced';
+export const isUnsynced = (survey) => survey.status !== 'synced';
+
+export const isAwaitingUpload = (survey) => !isEditable(survey) && isUnsynced(survey);
 
 /** A request with an unknown outcome can still commit, so its content must stay frozen. */
 export const canRevertToDraft = (survey) =>
@@ -45,11 +47,11 @@ export const markSynced = (survey) => ({
   hasUnknownOutcome: false,
 });
 
-/** Applies a failed attempt. One that is not `counted` changes neither `failureCount` nor the schedule. */
-export function markAttemptFailed(survey, { reason, isOutcomeUnknown, counted }, now) {
-  const failureCount = survey.failureCount + (counted ? 1 : 0);
+/** Applies a failed attempt. Without `consumesAttempt` it changes neither `failureCount` nor the schedule. */
+export function markAttemptFailed(survey, { reason, isOutcomeUnknown, consumesAttempt }, now) {
+  const failureCount = survey.failureCount + (consumesAttempt ? 1 : 0);
   const hasFailed = failureCount >= MAX_FAILURE_COUNT;
-  const nextAttemptAt = counted ? now + getRetryDelayMs(failureCount) : survey.nextAttemptAt;
+  const nextAttemptAt = consumesAttempt ? now + getRetryDelayMs(failureCount) : survey.nextAttemptAt;
   return {
     ...survey,
     status: hasFailed ? 'failed' : 'queued',

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '../components/toasts.js';
-import { useSurveysInProgress } from '../stores/hooks.js';
 import { useStores, useStoreState } from '../stores/StoresContext.js';
+import { useSurveysInProgress } from '../stores/surveyHooks.js';
 import { getSurveyType } from '../surveyTypes/registry.js';
 
 /**
@@ -13,8 +13,8 @@ function useSurveyTheme(routeParams) {
   const isLoaded = useStoreState('surveys', (state) => state.isLoaded);
   const surveys = useSurveysInProgress();
   const survey = surveys.find(({ id }) => id === routeParams?.surveyId) ?? surveys[0];
-  const protocol = routeParams?.surveyType ? routeParams : survey?.protocol;
-  const surveyTheme = protocol ? getSurveyType(protocol).themeId : null;
+  const surveyType = routeParams?.surveyType ?? survey?.protocol.surveyType;
+  const surveyTheme = surveyType ? getSurveyType({ surveyType }).themeId : null;
   useEffect(() => {
     const hasChanged = Boolean(surveyTheme) !== Boolean(settings.getState().surveyTheme);
     if (isLoaded && hasChanged) settings.setPreferences({ surveyTheme });

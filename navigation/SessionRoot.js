@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
+import { Button } from '../components/Button.js';
 import { EmptyState } from '../components/EmptyState.js';
 import { OverlayProvider } from '../components/overlays/OverlayProvider.js';
-import { useSurveysInProgress } from '../stores/hooks.js';
+import { useSurveysInProgress } from '../stores/surveyHooks.js';
 import { createThemedStyles } from '../theme/ThemeContext.js';
 import { SPACING } from '../theme/tokens.js';
 import { RootNavigator } from './RootNavigator.js';
-import { Button } from '../components/Button.js';
 
 function ReturnToCountButton({ onRestart }) {
   const [survey] = useSurveysInProgress();

@@ -1,18 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
+import { isUnsynced } from '../models/uploadQueue.js';
 import { ChecklistsScreen } from '../screens/checklists/ChecklistsScreen.js';
 import { RefreshButton } from '../screens/checklists/RefreshButton.js';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
-import { useSurveyList } from '../stores/hooks.js';
+import { useSurveyList } from '../stores/surveyHooks.js';
 import { useTheme } from '../theme/ThemeContext.js';
 import { FONT_SIZES } from '../theme/tokens.js';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 58;
-
-const isUnsynced = (survey) => survey.status !== 'synced';
 
 const getIconOptions = (name) => ({
   tabBarIcon: ({ focused }) => (

@@ -71,7 +71,11 @@ const commitSurvey = (firestore, surveyReference, context) =>
           projectId: survey.get('projectId'),
           surveyId: survey.id,
         },
-        ...{ observationId, field, reason, correctedAt, ...change },
+        observationId,
+        field,
+        reason,
+        correctedAt,
+        ...change,
       });
     }
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { formatInstant } from '../models/primitiveSchemas.js';
 import { UserFacingError } from '../models/UserFacingError.js';
 import { userSchema } from '../models/userSchema.js';
@@ -38,7 +38,7 @@ export function createAccountStore({ services, deviceStorage, network }) {
   }
 
   /** The session creates the profile document from `user` if the server has none, and otherwise reads it. */
-  async function enterAccount(id, { email, displayName = email.split('@')[0] }) {
+  async function startUserSession(id, { email, displayName = email.split('@')[0] }) {
     store.setState({ authUserId: id });
     if (store.getState().user?.id === id) return;
     const user = userSchema.parse({ id, email, displayName, createdAt: formatInstant(clock.now()) });
@@ -46,7 +46,7 @@ export function createAccountStore({ services, deviceStorage, network }) {
     await openSession(user);
   }
 
-  async function leaveAccount() {
+  async function endUserSession() {
     const { session, user } = store.getState();
     await deviceStorage.commitRecord(SESSION_KEY, { signedOutUserId: user.id }, user);
     await session.close();
@@ -72,10 +72,10 @@ export function createAccountStore({ services, deviceStorage, network }) {
       return store.setState({ isLoaded: true });
     },
 
-    createAccount: async (form) => enterAccount(await auth.createAccount(form), form),
+    createAccount: async (form) => startUserSession(await auth.createAccount(form), form),
 
     /** Also renews an expired session. Signing in as someone else keeps the previous user's data on the device. */
-    signIn: async (form) => enterAccount(await auth.signIn(form), form),
+    signIn: async (form) => startUserSession(await auth.signIn(form), form),
 
     sendPasswordReset: auth.sendPasswordReset,
 
@@ -88,7 +88,7 @@ export function createAccountStore({ services, deviceStorage, network }) {
       if (!discardUnsyncedData && hasUnsyncedData(await store.getState().session.getUnsyncedCounts())) {
         throw new UserFacingError("Some of your data hasn't been uploaded yet.", { code: 'unsynced-data' });
       }
-      await leaveAccount();
+      await endUserSession();
     },
 
     /** Signing in again verifies `password` and gives the recent sign-in that the function requires. */
@@ -104,7 +104,7 @@ export function createAccountStore({ services, deviceStorage, network }) {
           "The deletion wasn't confirmed. Try again. If your password no longer works, the account is gone: sign out to clear this phone.";
         throw new UserFacingError(message, { cause });
       });
-      await leaveAccount();
+      await endUserSession();
     },
 
     async stop() {

@@ -3,6 +3,7 @@ import { CHECKLIST_EXPORT_FORMATS } from '../formats/checklistExports.js';
 import { parseStationFile } from '../formats/stationFile.js';
 import { getLocalStart } from '../models/formSchemas.js';
 import { FORMAT_VERSION, LIMITS } from '../models/limits.js';
+import { compareByCreatedAt } from '../models/primitiveSchemas.js';
 import { UserFacingError } from '../models/UserFacingError.js';
 
 const getExportName = (formatId) =>
@@ -35,19 +36,17 @@ export function createFileActions({ services, getUser, stores: { storage, projec
       await sharing.shareFile({ fileName, mimeType, content });
     },
 
-    /** Shares a ZIP archive with both CSV formats, all records as JSON and the text of damaged records. */
+    /** Shares a ZIP archive with both CSV formats, all records as JSON and the text of corrupt records. */
     async exportAllData() {
-      const checklists = await Promise.all(
-        (await surveys.listSurveys()).map(({ id }) => surveys.readChecklist(id)),
-      );
-      checklists.sort((left, right) => (left.survey.createdAt < right.survey.createdAt ? -1 : 1));
+      const headers = (await surveys.listSurveys()).sort(compareByCreatedAt);
+      const checklists = await Promise.all(headers.map(({ id }) => surveys.readChecklist(id)));
       const records = {
         formatVersion: FORMAT_VERSION,
         user: getUser(),
         memberships: Object.values(projects.getState().memberships),
         routesAndStations: stations.getState().recordsByProjectId,
         checklists,
-        damagedRecords: await storage.records.readDamagedRecords(surveys.listOrphanedStopKeys()),
+        corruptRecords: await storage.records.readCorruptRecords(surveys.listOrphanedStopKeys()),
       };
       const entries = ['csv', 'ebird'].map((formatId) => [
         getExportName(formatId),

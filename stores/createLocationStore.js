@@ -26,13 +26,13 @@ export function createLocationStore({ location, clock }) {
 
   const sensors = {
     fix: {
-      holderCount: 0,
+      referenceCount: 0,
       subscription: null,
       subscribe: () => location.watchPosition(setFix, () => stopSensor('fix')),
     },
-    heading: { holderCount: 0, subscription: null, subscribe: () => location.watchHeading(setHeading) },
+    heading: { referenceCount: 0, subscription: null, subscribe: () => location.watchHeading(setHeading) },
   };
-  const isHeld = () => Object.values(sensors).some((sensor) => sensor.holderCount > 0);
+  const hasReferences = () => Object.values(sensors).some((sensor) => sensor.referenceCount > 0);
 
   /** The next access check restarts a sensor that stopped with an error. */
   function stopSensor(stateKey) {
@@ -44,24 +44,25 @@ export function createLocationStore({ location, clock }) {
   /** Polls the access state, because switching location on from quick settings raises no event. */
   async function updateSensors() {
     cancelCheck?.();
-    if (isHeld()) {
+    if (hasReferences()) {
       const accessRequest = hasRequestedAccess ? location.getAccess() : location.requestAccess();
       hasRequestedAccess = true;
       store.setState({ access: await accessRequest.catch(() => 'disabled') });
     }
     for (const [stateKey, sensor] of Object.entries(sensors)) {
-      if (sensor.holderCount > 0 && store.getState().access === 'granted') {
+      if (sensor.referenceCount > 0 && store.getState().access === 'granted') {
         sensor.subscription ??= await sensor.subscribe().catch(() => null);
       } else {
         stopSensor(stateKey);
       }
     }
     if (!isRecentFix(store.getState().fix, clock.now())) store.setState({ fix: null });
-    if (isHeld()) cancelCheck = clock.setTimeout(() => enqueue(updateSensors), ACCESS_CHECK_INTERVAL_MS);
+    if (hasReferences())
+      cancelCheck = clock.setTimeout(() => enqueue(updateSensors), ACCESS_CHECK_INTERVAL_MS);
   }
 
-  function addHolders(stateKey, count) {
-    sensors[stateKey].holderCount += count;
+  function adjustReferenceCount(stateKey, count) {
+    sensors[stateKey].referenceCount += count;
     enqueue(updateSensors);
   }
 
@@ -70,8 +71,8 @@ export function createLocationStore({ location, clock }) {
 
     /** Starts the sensor that provides `stateKey` (`fix` or `heading`). Returns a function that releases it. */
     acquireSensor(stateKey) {
-      addHolders(stateKey, 1);
-      return () => addHolders(stateKey, -1);
+      adjustReferenceCount(stateKey, 1);
+      return () => adjustReferenceCount(stateKey, -1);
     },
   };
 }

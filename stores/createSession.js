@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isUnsynced } from '../models/uploadQueue.js';
 import { createTileCache } from '../services/tiles/createTileCache.js';
 import { createExternalLinkActions } from './createExternalLinkActions.js';
 import { createFileActions } from './createFileActions.js';
@@ -36,8 +37,7 @@ export function createSession({ services, userId, account, network }) {
   const userApi = services.getUserApi(userId);
   const storage = createUserStorage(services, userId);
   const context = { services, userId, userApi, storage, canSync, onChange: () => sync.pushChanges() };
-  const listUnsyncedSurveys = async () =>
-    (await surveys.listSurveys()).filter(({ status }) => status !== 'synced');
+  const listUnsyncedSurveys = async () => (await surveys.listSurveys()).filter(isUnsynced);
 
   async function refreshProfile() {
     const profile = await userApi.ensureProfile(getUser());
@@ -84,7 +84,7 @@ export function createSession({ services, userId, account, network }) {
     getUnsyncedCounts: async () => ({
       checklistCount: (await listUnsyncedSurveys()).length,
       stationEditCount: stations.countUnsyncedEdits(),
-      damagedRecordCount: Object.keys(await storage.records.readDamagedRecords([])).length,
+      corruptRecordCount: Object.keys(await storage.records.readCorruptRecords([])).length,
     }),
 
     async close() {

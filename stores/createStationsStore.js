@@ -5,8 +5,8 @@ import { createStore } from 'zustand/vanilla';
 import { formatInteger } from '../models/labels.js';
 import { LIMITS } from '../models/limits.js';
 import { formatInstant } from '../models/primitiveSchemas.js';
-import { userRouteSchema, userStationSchema } from '../models/stationSchema.js';
 import { markStationUsed, mergeServerRecords, planStationImport, resolveRoutes } from '../models/stations.js';
+import { userRouteSchema, userStationSchema } from '../models/stationSchema.js';
 import { parseUserInput, UserFacingError } from '../models/UserFacingError.js';
 
 const RECORD_SCHEMAS = {

@@ -11,11 +11,11 @@ export const createStorageError = (cause) =>
     cause,
   });
 
-/** Record storage with retries of failed writes. Its state drives the "Not saved" and damaged-data banners. */
+/** Record storage with retries of failed writes. Its state drives the "Not saved" and corrupt-data banners. */
 export function createStorageStore({ keyValueStorage, clock }, namespace) {
-  const store = createStore(() => ({ hasUnsavedChanges: false, damagedKeys: [] }));
-  const onDamagedKeysChange = (damagedKeys) => store.setState({ damagedKeys });
-  const records = createRecordStorage({ keyValueStorage, namespace, onDamagedKeysChange });
+  const store = createStore(() => ({ hasUnsavedChanges: false, corruptKeys: [] }));
+  const onCorruptKeysChange = (corruptKeys) => store.setState({ corruptKeys });
+  const records = createRecordStorage({ keyValueStorage, namespace, onCorruptKeysChange });
   const pendingRecords = new Map();
   const enqueue = pLimit(1);
   let cancelRetry;

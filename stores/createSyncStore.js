@@ -4,7 +4,7 @@ import { UserFacingError } from '../models/UserFacingError.js';
 import { createRetryingTask } from '../services/sync/createRetryingTask.js';
 
 /** Runs every operation to its end, then rejects with the first failure. */
-async function settleAll(operations) {
+async function awaitAllOperations(operations) {
   await Promise.allSettled(operations);
   await Promise.all(operations);
 }
@@ -22,7 +22,7 @@ export function createSyncStore({ services, canSync, subscribeToCanSync, refresh
     createRetryingTask({
       clock,
       getDelayMs: getRetryDelayMs,
-      task: () => settleAll(canSync() ? getOperations() : []),
+      task: () => awaitAllOperations(canSync() ? getOperations() : []),
     });
 
   /** Reads the whole account: once on a new phone, and again when the user refreshes. */
@@ -31,7 +31,7 @@ export function createSyncStore({ services, canSync, subscribeToCanSync, refresh
     isRestoreRequested = false;
     store.setState({ isRestoring: true });
     try {
-      await settleAll([projects, stations, surveys].map((source) => source.pullChanges()));
+      await awaitAllOperations([projects, stations, surveys].map((source) => source.pullChanges()));
       await preferences.setPreferences({ isRestored: true });
     } finally {
       store.setState({ isRestoring: false });
@@ -52,34 +52,34 @@ export function createSyncStore({ services, canSync, subscribeToCanSync, refresh
     pullStationsOnce(),
   ]);
 
-  const syncNow = () =>
+  const syncAccount = () =>
     Promise.all([
-      pullTask.request(),
-      pushTask.request(),
-      surveys.uploadQueued({ early: true }),
+      pullTask.requestRun(),
+      pushTask.requestRun(),
+      surveys.uploadQueuedSurveys({ ignoreBackoff: true }),
       surveys.pollExternalStatus(),
     ]);
 
   return {
     ...store,
-    pushChanges: pushTask.request,
-    checkForUpdates: pullTask.request,
+    pushChanges: pushTask.requestRun,
+    checkForUpdates: pullTask.requestRun,
 
     async refreshAccount() {
       if (!canSync()) throw new UserFacingError('Connect and sign in to refresh.');
       isRestoreRequested = true;
-      const [pullError] = await syncNow();
+      const [pullError] = await syncAccount();
       if (pullError) throw pullError;
     },
 
     start() {
       let couldSync = canSync();
       const handleChange = () => {
-        if (canSync() && !couldSync) syncNow();
+        if (canSync() && !couldSync) syncAccount();
         couldSync = canSync();
       };
-      unsubscribers = [subscribeToCanSync(handleChange), appLifecycle.onForeground(syncNow)];
-      return syncNow();
+      unsubscribers = [subscribeToCanSync(handleChange), appLifecycle.onForeground(syncAccount)];
+      return syncAccount();
     },
 
     stop() {

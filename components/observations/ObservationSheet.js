@@ -11,7 +11,7 @@ import {
   SEX_LABELS,
 } from '../../models/labels.js';
 import { getObservedSpecies } from '../../models/surveyTotals.js';
-import { useDownload } from '../../stores/hooks.js';
+import { useDownload } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { Button } from '../Button.js';
 import { ChipField, SelectField, useFieldValue } from '../forms/ChoiceFields.js';

@@ -36,7 +36,7 @@ async function recordAndUpload(ports, projectId, sourceSurveys) {
   const restartedApp = await launchApp(device, ports);
   device.setOnline(true);
   await restartedApp.account.signIn(credentials);
-  await restartedApp.getStores().surveys.uploadQueued();
+  await restartedApp.getStores().surveys.uploadQueuedSurveys();
   await restartedApp.stop();
   return restartedApp.account.getState().user.id;
 }

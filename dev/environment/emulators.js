@@ -33,8 +33,14 @@ export async function startEmulators({ ports, environment, dataDirectory, addCle
   const child = spawn(
     'firebase',
     [
-      ...['emulators:start', '--only', 'auth,firestore,functions', '--non-interactive'],
-      ...['--project', FIREBASE_PROJECT_ID, '--config', configurationPath],
+      'emulators:start',
+      '--only',
+      'auth,firestore,functions',
+      '--non-interactive',
+      '--project',
+      FIREBASE_PROJECT_ID,
+      '--config',
+      configurationPath,
       ...(dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : []),
     ],
     {

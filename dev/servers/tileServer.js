@@ -22,9 +22,9 @@ function hashCell(x, y) {
 /** Smooth value noise from 0 to 1. */
 function getNoise(x, y) {
   const [cellX, cellY] = [Math.floor(x), Math.floor(y)];
-  const interpolate = (start, end, ratio) => start + (end - start) * ratio * ratio * (3 - 2 * ratio);
-  const getRowValue = (row) => interpolate(hashCell(cellX, row), hashCell(cellX + 1, row), x - cellX);
-  return interpolate(getRowValue(cellY), getRowValue(cellY + 1), y - cellY);
+  const interpolateValue = (start, end, ratio) => start + (end - start) * ratio * ratio * (3 - 2 * ratio);
+  const getRowValue = (row) => interpolateValue(hashCell(cellX, row), hashCell(cellX + 1, row), x - cellX);
+  return interpolateValue(getRowValue(cellY), getRowValue(cellY + 1), y - cellY);
 }
 
 /** `x` and `y` are in tiles of MAX_ZOOM, so the terrain is the same at every zoom. */

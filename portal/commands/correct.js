@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { RETRACT } from '../../formats/correctionFile.js';
+import { formatQuantity } from '../../models/labels.js';
 import { correctProject } from '../correctProject.js';
 import { openTarget } from './openTarget.js';
-import { formatCount, reportFileProblems } from './output.js';
+import { reportFileProblems } from './output.js';
 
 const formatChange = ({ field, previousValue, newValue }) =>
   field === RETRACT ? 'retract' : `${field} ${JSON.stringify(previousValue)} -> ${JSON.stringify(newValue)}`;
@@ -22,7 +23,7 @@ export async function runCorrect(projectId, file, options) {
   for (const change of changes)
     console.log(`Row ${change.row}, ${change.observationId}: ${formatChange(change)}`);
   if (unchangedCount > 0)
-    console.log(`${formatCount(unchangedCount, 'row')} already applied or without effect.`);
-  const total = formatCount(changes.length, 'correction');
+    console.log(`${formatQuantity(unchangedCount, 'row')} already applied or without effect.`);
+  const total = formatQuantity(changes.length, 'correction');
   console.log(options.dryRun ? `Dry run: ${total} to apply; nothing was written.` : `Applied ${total}.`);
 }

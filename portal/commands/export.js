@@ -1,6 +1,7 @@
+import { formatQuantity } from '../../models/labels.js';
 import { exportProject } from '../exportProject.js';
 import { openTarget } from './openTarget.js';
-import { createProgressReporter, formatCount } from './output.js';
+import { createProgressReporter } from './output.js';
 
 const INVALID_RECORDS_EXIT_CODE = 2;
 
@@ -15,15 +16,15 @@ export async function runExport(projectId, options) {
     },
   );
   const counts = [
-    formatCount(surveyCount, 'survey'),
-    formatCount(stopCount, 'stop'),
-    formatCount(observationCount, 'observation'),
+    formatQuantity(surveyCount, 'survey'),
+    formatQuantity(stopCount, 'stop'),
+    formatQuantity(observationCount, 'observation'),
   ];
   console.log(`Exported ${counts.join(', ')} to ${options.output}`);
   if (problems.length === 0) return;
   for (const { path, message } of problems) console.error(`${path}: ${message}`);
   console.error(
-    `${formatCount(problems.length, 'invalid record')} found. The export holds the valid records.`,
+    `${formatQuantity(problems.length, 'invalid record')} found. The export holds the valid records.`,
   );
   process.exitCode = INVALID_RECORDS_EXIT_CODE;
 }

@@ -1,7 +1,5 @@
 // Results go to standard output; the target, progress, warnings and problems go to standard error.
-
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+import { formatInteger, formatQuantity } from '../../models/labels.js';
 
 export const formatFileProblem = ({ file, row, message }) =>
   `${file}${row ? `, row ${row}` : ''}: ${message}`;
@@ -9,7 +7,7 @@ export const formatFileProblem = ({ file, row, message }) =>
 /** Prints `problems` and their number, and sets a failing exit code. */
 export function reportFileProblems(problems) {
   for (const problem of problems) console.error(formatFileProblem(problem));
-  console.error(`${formatCount(problems.length, 'problem')} found. Nothing was changed.`);
+  console.error(`${formatQuantity(problems.length, 'problem')} found. Nothing was changed.`);
   process.exitCode = 1;
 }
 
@@ -23,7 +21,7 @@ export function createProgressReporter(stream = process.stderr) {
     previousStep = step;
     const terminator = stream.isTTY && percent < 100 ? '\r' : '\n';
     stream.write(
-      `Read ${completedCount.toLocaleString('en')} of ${formatCount(totalCount, 'survey')} (${percent}%)${terminator}`,
+      `Read ${formatInteger(completedCount)} of ${formatQuantity(totalCount, 'survey')} (${percent}%)${terminator}`,
     );
   };
 }

@@ -1,3 +1,4 @@
+import { formatInteger } from '../../models/labels.js';
 import { publishProject } from '../publishProject.js';
 import { openTarget } from './openTarget.js';
 import { readValidDefinition } from './validate.js';
@@ -9,7 +10,7 @@ function printDiff(heading, diff, labelField) {
     if (records.length === 0) continue;
     const labels = records.slice(0, LISTED_RECORD_COUNT).map((record) => record[labelField]);
     if (records.length > labels.length) labels.push('…');
-    console.log(`  ${heading} ${kind}: ${records.length.toLocaleString('en')} (${labels.join(', ')})`);
+    console.log(`  ${heading} ${kind}: ${formatInteger(records.length)} (${labels.join(', ')})`);
   }
 }
 

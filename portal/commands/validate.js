@@ -1,5 +1,6 @@
+import { formatQuantity } from '../../models/labels.js';
 import { readProjectDirectory } from '../projectDirectory.js';
-import { formatCount, formatFileProblem, reportFileProblems } from './output.js';
+import { formatFileProblem, reportFileProblems } from './output.js';
 
 /** Returns the definition in `directory`, or null after reporting its problems. */
 export async function readValidDefinition(directory) {
@@ -24,9 +25,9 @@ export async function runValidate(directory, { json }) {
     return;
   }
   const counts = [
-    formatCount(species.length, 'species', 'species'),
-    formatCount(stations.length, 'station'),
-    formatCount(routes.length, 'route'),
+    formatQuantity(species.length, 'species', 'species'),
+    formatQuantity(stations.length, 'station'),
+    formatQuantity(routes.length, 'route'),
   ];
   console.log(`${project.name} (${project.id}) is valid: ${counts.join(', ')}.`);
 }

@@ -32,7 +32,7 @@ const FAILURE_REASONS = {
   rejected: "The server didn't accept it. If this continues, export it and contact your project coordinator.",
   session: 'Your session had expired.',
   storage: 'This phone is short of storage space.',
-  damaged: "Part of it can't be read from this phone.",
+  corrupt: "Part of it can't be read from this phone.",
   unexpected: 'Something went wrong.',
 };
 
@@ -92,7 +92,7 @@ export function ChecklistStatus({ survey }) {
           }
         }
       />
-      {status === 'failed' && survey.lastError === 'damaged' && (
+      {status === 'failed' && survey.lastError === 'corrupt' && (
         <Button variant="danger" label="Send what can be read" onPress={sendReadableStops} />
       )}
       {externalStatus !== 'off' && (

@@ -7,8 +7,8 @@ import { PageList, Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { formatQuantity, formatSurveyStart, joinLabels } from '../../models/labels.js';
 import { summarizeStops } from '../../models/surveyTotals.js';
-import { useSurveyList } from '../../stores/hooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { useSurveyList } from '../../stores/surveyHooks.js';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner.js';
 import { ChecklistStatus } from './ChecklistStatus.js';
 import { formatStopCounts, formatTotals } from './summaryLabels.js';
@@ -42,7 +42,7 @@ export function ChecklistsScreen({ navigation }) {
   const isLoaded = useStoreState('surveys', (state) => state.isLoaded);
   const isOnline = useStoreState('network', (state) => state.isOnline);
   const isRestoring = useStoreState('sync', (state) => state.isRestoring);
-  const damagedCount = useStoreState('storage', (state) => state.damagedKeys.length);
+  const corruptCount = useStoreState('storage', (state) => state.corruptKeys.length);
   useFocusEffect(
     useCallback(() => {
       surveys.pollExternalStatus();
@@ -59,10 +59,10 @@ export function ChecklistsScreen({ navigation }) {
           message="You're offline. Your checklists are safe on this phone."
         />
       )}
-      {damagedCount > 0 && (
+      {corruptCount > 0 && (
         <Banner
           tone="danger"
-          message={`${formatQuantity(damagedCount, 'saved record')} can't be read. Nothing was deleted: export your data and send it to your project coordinator.`}
+          message={`${formatQuantity(corruptCount, 'saved record')} can't be read. Nothing was deleted: export your data and send it to your project coordinator.`}
           actions={[{ label: 'Export all my data', onPress: files.exportAllData }]}
         />
       )}

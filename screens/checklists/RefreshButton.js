@@ -1,5 +1,5 @@
-import { useStores } from '../../stores/StoresContext.js';
 import { Button } from '../../components/Button.js';
+import { useStores } from '../../stores/StoresContext.js';
 
 /** Uploads what is waiting and reads the account back from the server. */
 export function RefreshButton() {

@@ -1,11 +1,11 @@
 import { IconButton } from '../../components/Button.js';
+import { StartSheet } from '../../components/forms/StartFields.js';
 import { MenuSheet } from '../../components/overlays/MenuSheet.js';
 import { useOverlay } from '../../components/overlays/OverlayProvider.js';
-import { isEditable } from '../../models/uploadQueue.js';
-import { useSurvey } from '../../stores/hooks.js';
-import { useStores } from '../../stores/StoresContext.js';
 import { Row } from '../../components/Stack.js';
-import { StartSheet } from '../count/StartFields.js';
+import { isEditable } from '../../models/uploadQueue.js';
+import { useStores } from '../../stores/StoresContext.js';
+import { useSurvey } from '../../stores/surveyHooks.js';
 import { useChecklistActions } from './useChecklistActions.js';
 
 const EXPORT_CHOICES = {

@@ -4,26 +4,24 @@ import { SurveyMap } from '../../components/map/SurveyMap.js';
 import { createObservationPin } from '../../components/observations/stopMap.js';
 import { getPosition, hasPosition } from '../../models/geodesy.js';
 import { formatQuantity, formatStopName } from '../../models/labels.js';
-import { getObservedSpecies, isCounted } from '../../models/surveyTotals.js';
+import { getObservedSpecies, isRecorded, isCounted } from '../../models/surveyTotals.js';
 import { CORNER_RADIUS } from '../../theme/tokens.js';
 
 /** Every placed observation, and every counted stop under its number. */
 export function ReviewMap({ survey: { protocol }, stops }) {
   const [selectedPinId, setSelectedPinId] = useState(null);
   const { pins, focus, placedCount } = useMemo(() => {
-    const stopPins = stops
-      .filter((stop) => stop.startedAt !== null)
-      .flatMap((stop, index) =>
-        isCounted(stop) && hasPosition(stop)
-          ? {
-              ...getPosition(stop),
-              id: stop.id,
-              label: String(index + 1),
-              title: formatStopName(stop),
-              dimmed: true,
-            }
-          : [],
-      );
+    const stopPins = stops.filter(isRecorded).flatMap((stop, index) =>
+      isCounted(stop) && hasPosition(stop)
+        ? {
+            ...getPosition(stop),
+            id: stop.id,
+            label: String(index + 1),
+            title: formatStopName(stop),
+            dimmed: true,
+          }
+        : [],
+    );
     const observationPins = stops.flatMap((stop) =>
       stop.observations.filter(hasPosition).map((observation) => ({
         ...createObservationPin(observation),

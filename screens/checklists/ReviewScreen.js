@@ -5,9 +5,9 @@ import { LoadingState } from '../../components/EmptyState.js';
 import { PageList, Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { getOptions } from '../../models/labels.js';
-import { getSpeciesTotals } from '../../models/surveyTotals.js';
-import { useSurvey } from '../../stores/hooks.js';
+import { getSpeciesTotals, isRecorded } from '../../models/surveyTotals.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { useSurvey } from '../../stores/surveyHooks.js';
 import { ReviewForm } from './ReviewForm.js';
 import { ReviewMap } from './ReviewMap.js';
 import { SpeciesTotalRow, StopHeader, StopSpeciesCard } from './reviewRows.js';
@@ -17,17 +17,15 @@ const LIST_OPTIONS = getOptions({ stops: 'By stop', species: 'Species totals' })
 
 /** Flattens the stops into rows of one virtualized list. */
 const createStopRows = (stops) =>
-  stops
-    .filter((stop) => stop.startedAt !== null)
-    .flatMap((stop, index) => [
-      { id: stop.id, Component: StopHeader, stop, number: index + 1 },
-      ...getSpeciesTotals([stop]).map((total) => ({
-        id: `${stop.id}/${total.species.code}`,
-        Component: StopSpeciesCard,
-        stop,
-        total,
-      })),
-    ]);
+  stops.filter(isRecorded).flatMap((stop, index) => [
+    { id: stop.id, Component: StopHeader, stop, number: index + 1 },
+    ...getSpeciesTotals([stop]).map((total) => ({
+      id: `${stop.id}/${total.species.code}`,
+      Component: StopSpeciesCard,
+      stop,
+      total,
+    })),
+  ]);
 
 const createTotalRow = (total) => ({ id: total.species.code, Component: SpeciesTotalRow, total });
 

@@ -1,10 +1,10 @@
+import { useStopFieldsEditor } from '../../components/forms/useStopFieldsEditor.js';
 import { useConfirmation } from '../../components/overlays/Dialog.js';
 import { MenuSheet } from '../../components/overlays/MenuSheet.js';
 import { useOverlay } from '../../components/overlays/OverlayProvider.js';
 import { formatQuantity, formatStopName } from '../../models/labels.js';
 import { isOpen } from '../../models/stopLifecycle.js';
 import { useStores } from '../../stores/StoresContext.js';
-import { useStopFieldsEditor } from '../count/StopFieldsStrip.js';
 import { useChecklistActions } from './useChecklistActions.js';
 
 /** Returns a function that shows the corrections that apply to a whole stop. */

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
-import { useStop } from '../../stores/hooks.js';
+import { useStop } from '../../stores/surveyHooks.js';
 
 /** `{survey, protocol, stopRef, route, routes, speciesList, view}` of the stop on screen. */
 export const CountContext = createContext(null);

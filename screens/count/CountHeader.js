@@ -5,7 +5,7 @@ import { Row, Stack } from '../../components/Stack.js';
 import { formatDuration, formatStopName, joinLabels } from '../../models/labels.js';
 import { getStopState } from '../../models/stopLifecycle.js';
 import { getPhaseAt, isExpired, isTimed } from '../../models/timer.js';
-import { useElapsedSeconds } from '../../stores/hooks.js';
+import { useElapsedSeconds } from '../../stores/surveyHooks.js';
 import { createThemedStyles } from '../../theme/ThemeContext.js';
 import { FONT_SIZES, LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
 import { useCount, useCurrentStop } from './CountContext.js';

@@ -5,7 +5,7 @@ import { createObservationPin, useStopMapProps } from '../../components/observat
 import { getPosition, hasPosition } from '../../models/geodesy.js';
 import { formatDistanceAndBearing } from '../../models/labels.js';
 import { getStopState } from '../../models/stopLifecycle.js';
-import { useNearbyPositions } from '../../stores/hooks.js';
+import { useNearbyPositions } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { useActiveObservation, useCount, useCurrentStop, useViewState } from './CountContext.js';
 import { MIN_MAP_HEIGHT } from './countLayout.js';

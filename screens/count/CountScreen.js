@@ -6,8 +6,9 @@ import { Screen, ScrollScreen } from '../../components/Screen.js';
 import { useSensor } from '../../components/useSensor.js';
 import { getCurrentStop, getStopState, isOpen } from '../../models/stopLifecycle.js';
 import { isEditable } from '../../models/uploadQueue.js';
-import { useDownload, useStop, useSurvey } from '../../stores/hooks.js';
+import { useDownload } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { useStop, useSurvey } from '../../stores/surveyHooks.js';
 import { StopCount } from './StopCount.js';
 
 function useIsHistoryLoaded(projectId) {

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { getStopState } from '../../models/stopLifecycle.js';
 import { getPhaseAt, isExpired } from '../../models/timer.js';
-import { useElapsedSeconds } from '../../stores/hooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { useElapsedSeconds } from '../../stores/surveyHooks.js';
 import { useCount, useCurrentStop } from './CountContext.js';
 
 /** Connects the stop to the device: GPS fixes, the wake lock, and one vibration per phase change and at expiry. */

@@ -5,8 +5,8 @@ import { formatDistance } from '../../models/labels.js';
 import { isOpen } from '../../models/stopLifecycle.js';
 import { ACCURACY_WARNING_M, STATION_TOLERANCE_M } from '../../models/stopPosition.js';
 import { isCounted } from '../../models/surveyTotals.js';
-import { useElapsedSeconds } from '../../stores/hooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
+import { useElapsedSeconds } from '../../stores/surveyHooks.js';
 import { useCount, useCurrentStop } from './CountContext.js';
 import { usePositionActions } from './usePositionActions.js';
 

@@ -60,13 +60,13 @@ export function SpeciesPanel({ children, footer, ...layout }) {
     view.setState({ isSearching: false });
   }
 
-  const closeSearchAnd = (action) => (species) => {
+  const createResultHandler = (action) => (species) => {
     closeSearch();
     return action(species);
   };
 
   function addFirstResult() {
-    if (query.trim() && results.length > 0) reportErrors(() => closeSearchAnd(addEntry)(results[0]));
+    if (query.trim() && results.length > 0) reportErrors(() => createResultHandler(addEntry)(results[0]));
   }
 
   function renderFavoriteButton(species) {
@@ -115,8 +115,8 @@ export function SpeciesPanel({ children, footer, ...layout }) {
       {isSearching && (
         <SpeciesResults
           results={results}
-          onSelect={closeSearchAnd(addEntry)}
-          onLongPress={closeSearchAnd(addAndEditEntry)}
+          onSelect={createResultHandler(addEntry)}
+          onLongPress={createResultHandler(addAndEditEntry)}
           renderAction={renderFavoriteButton}
         />
       )}

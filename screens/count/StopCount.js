@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Collapsible } from '../../components/Collapsible.js';
-import { useRoutes } from '../../stores/hooks.js';
+import { useRoutes } from '../../stores/projectHooks.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { useTheme } from '../../theme/ThemeContext.js';
 import { CountContext, createViewStore } from './CountContext.js';

@@ -1,26 +1,12 @@
+import { IconButton } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipStrip } from '../../components/ChipStrip.js';
-import { getFormValues, ProjectFieldsSheet } from '../../components/forms/ProjectFields.js';
+import { useStopFieldsEditor } from '../../components/forms/useStopFieldsEditor.js';
 import { MenuSheet } from '../../components/overlays/MenuSheet.js';
 import { useOverlay } from '../../components/overlays/OverlayProvider.js';
-import { IconButton } from '../../components/Button.js';
 import { formatFieldValue, getStopFields } from '../../models/fieldDefinitions.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { useCount, useCurrentStop } from './CountContext.js';
-
-/** Returns `editStopFields(stop)`, which shows all of the stop's fields in one sheet. */
-export function useStopFieldsEditor(protocol) {
-  const { surveys } = useStores();
-  const showOverlay = useOverlay();
-  const fields = getStopFields(protocol);
-  return (stop) =>
-    showOverlay(ProjectFieldsSheet, {
-      title: 'Conditions at this stop',
-      fields,
-      values: stop.stopFieldValues,
-      onSave: (values) => surveys.setStopFieldValues(stop, getFormValues(fields, values)),
-    });
-}
 
 /** The project's per-stop fields. A counter or checkbox takes one tap and a choice two. */
 export function StopFieldsStrip() {

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { getFormValues, ProjectFields } from '../../components/forms/ProjectFields.js';
 import { Select } from '../../components/forms/Select.js';
+import { StartFields } from '../../components/forms/StartFields.js';
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
 import { useValidatedForm } from '../../components/forms/useValidatedForm.js';
 import { RadioRow } from '../../components/ListRow.js';
@@ -17,10 +18,9 @@ import { getWeatherFields } from '../../models/fieldDefinitions.js';
 import { createSetupFormSchema, dateInputSchema, getLocalStart } from '../../models/formSchemas.js';
 import { formatDistanceAndBearing, formatQuantity, formatSeason } from '../../models/labels.js';
 import { getActiveStations } from '../../models/stations.js';
-import { useLastSetup } from '../../stores/hooks.js';
+import { useLastSetup } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { withDownload } from '../projects/withDownload.js';
-import { StartFields } from './StartFields.js';
 
 function SeasonWarning({ form, project }) {
   const { data: date } = dateInputSchema.safeParse(useWatch({ control: form.control, name: 'date' }));
@@ -53,7 +53,7 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
   const { surveys, device } = useStores();
   const projectId = project.id;
   const routes = allRoutes.filter((route) => getActiveStations(route).length > 0);
-  const [lastSetup, rememberSetup] = useLastSetup(projectId);
+  const [lastSetup, saveLastSetup] = useLastSetup(projectId);
   const routeId = getSelectedRouteId(project, routes, lastSetup);
   const [chosenStationId, setChosenStationId] = useState(null);
   // The id is fixed here, so that a second tap on Start cannot create a second survey.
@@ -95,7 +95,7 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
         ...typedStart,
       });
       navigation.replace('Count', { surveyId });
-      await rememberSetup({ observers });
+      await saveLastSetup({ observers });
     },
   });
 
@@ -113,7 +113,7 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
         label="Route"
         options={routeOptions}
         value={routeId}
-        onChange={(value) => rememberSetup({ routeId: value })}
+        onChange={(value) => saveLastSetup({ routeId: value })}
       />
       {project.multiStop && stations.length > project.maxStops && (
         <Banner

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Stack } from '../../components/Stack.js';
 import { selectDownloadState } from '../../stores/createProjectsStore.js';
-import { useMembership } from '../../stores/hooks.js';
+import { useMembership } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
 
 const STATUS_LABELS = {

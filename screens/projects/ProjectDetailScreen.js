@@ -13,7 +13,7 @@ import {
   formatSeason,
   joinLabels,
 } from '../../models/labels.js';
-import { useDownload, useMembership, useRoutes } from '../../stores/hooks.js';
+import { useDownload, useMembership, useRoutes } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { DownloadButton, DownloadStatus } from './DownloadStatus.js';

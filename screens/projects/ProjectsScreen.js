@@ -10,7 +10,7 @@ import { getOptions } from '../../models/labels.js';
 import { normalizeText, tokenizeText } from '../../models/species/searchText.js';
 import { getErrorMessage, getFailureReason } from '../../services/errorMessages.js';
 import { selectIsSessionExpired } from '../../stores/createAccountStore.js';
-import { useJoinedProjects } from '../../stores/hooks.js';
+import { useJoinedProjects } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner.js';
@@ -72,11 +72,12 @@ function JoinedProjects({ header, onBrowse }) {
   );
 }
 
-function AvailableProjects({ header, isSessionExpired }) {
-  const { data, error, isOnline, retry } = useRequest(useStores().projects.listProjects);
+function AvailableProjects({ header }) {
+  const isSessionExpired = useStoreState('account', selectIsSessionExpired);
+  const { data, error, isOnline, retryRequest } = useRequest('projects', useStores().projects.listProjects);
 
   function renderEmptyState() {
-    const action = isOnline && { label: 'Try again', onPress: retry };
+    const action = isOnline && { label: 'Try again', onPress: retryRequest };
     if (!isOnline || (error && getFailureReason(error) === 'network')) {
       const message = "Projects that you've downloaded work without a connection.";
       return (
@@ -116,7 +117,6 @@ function AvailableProjects({ header, isSessionExpired }) {
 export function ProjectsScreen() {
   const { sync } = useStores();
   const [tab, setTab] = useState('joined');
-  const isSessionExpired = useStoreState('account', selectIsSessionExpired);
   useFocusEffect(
     useCallback(() => {
       sync.checkForUpdates();
@@ -134,7 +134,7 @@ export function ProjectsScreen() {
       {tab === 'joined' ? (
         <JoinedProjects header={header} onBrowse={() => setTab('browse')} />
       ) : (
-        <AvailableProjects key={isSessionExpired} header={header} isSessionExpired={isSessionExpired} />
+        <AvailableProjects header={header} />
       )}
     </Screen>
   );

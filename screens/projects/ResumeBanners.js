@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner.js';
 import { formatSurveyStart, joinLabels } from '../../models/labels.js';
-import { useSurveysInProgress } from '../../stores/hooks.js';
+import { useSurveysInProgress } from '../../stores/surveyHooks.js';
 
 export function ResumeBanners({ projectId }) {
   const navigation = useNavigation();

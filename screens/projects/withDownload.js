@@ -1,6 +1,6 @@
 import { EmptyState, LoadingState } from '../../components/EmptyState.js';
 import { ScrollScreen } from '../../components/Screen.js';
-import { useDownload, useRoutes } from '../../stores/hooks.js';
+import { useDownload, useRoutes } from '../../stores/projectHooks.js';
 
 /** Wraps a screen whose route has a `projectId`, and passes it the downloaded `project`, `routes` and `speciesList`. */
 export function withDownload(Content) {

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { AppText, Caption } from '../../components/AppText.js';
 import { Banner, StatusLabel } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -45,7 +44,7 @@ function LinkedAccount({ user, providerName = 'your checklist service' }) {
   );
 }
 
-function UnlinkedAccount({ user, request: { data: provider, error, isOnline, retry } }) {
+function UnlinkedAccount({ user, request: { data: provider, error, isOnline, retryRequest } }) {
   const { externalLink } = useStores();
   if (!isOnline) return <Caption>Connect to link your checklist account.</Caption>;
   if (error)
@@ -53,7 +52,7 @@ function UnlinkedAccount({ user, request: { data: provider, error, isOnline, ret
       <Banner
         tone="warning"
         message={getErrorMessage(error)}
-        actions={[{ label: 'Try again', onPress: retry }]}
+        actions={[{ label: 'Try again', onPress: retryRequest }]}
       />
     );
   if (!provider) return <Caption>Checking…</Caption>;
@@ -82,9 +81,7 @@ function UnlinkedAccount({ user, request: { data: provider, error, isOnline, ret
 export function ExternalAccountSettings({ user }) {
   const { externalLink } = useStores();
   const isLinked = user.externalLinked;
-  const request = useRequest(
-    useCallback(() => externalLink.loadProvider({ isLinked }), [externalLink, isLinked]),
-  );
+  const request = useRequest(['provider', isLinked], () => externalLink.loadProvider({ isLinked }));
   return (
     <Card>
       {isLinked ? (

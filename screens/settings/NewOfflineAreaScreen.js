@@ -10,7 +10,7 @@ import { useOverlay } from '../../components/overlays/OverlayProvider.js';
 import { Screen, ScrollScreen } from '../../components/Screen.js';
 import { useSensor } from '../../components/useSensor.js';
 import { formatAreaEstimate, listAreaTiles } from '../../models/offlineAreas.js';
-import { useDownload, useJoinedProjects, useNearbyPositions, useRoutes } from '../../stores/hooks.js';
+import { useDownload, useJoinedProjects, useNearbyPositions, useRoutes } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
 
 const INITIAL_RADIUS_M = 600;

@@ -10,7 +10,7 @@ import { PasswordSheet } from '../account/PasswordSheet.js';
 const UNSYNCED_NOUNS = {
   checklistCount: 'checklist',
   stationEditCount: 'station change',
-  damagedRecordCount: 'unreadable record',
+  corruptRecordCount: 'unreadable record',
 };
 
 const formatUnsyncedCounts = (counts) =>

@@ -12,7 +12,7 @@ import { showToast } from '../../components/toasts.js';
 import { formatCoordinates, formatQuantity, joinLabels } from '../../models/labels.js';
 import { LIMITS } from '../../models/limits.js';
 import { planStationImport } from '../../models/stations.js';
-import { useLastSetup } from '../../stores/hooks.js';
+import { useLastSetup } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { withDownload } from '../projects/withDownload.js';
 
@@ -48,7 +48,7 @@ function ImportProblems({ file, navigation }) {
 
 function ImportPreview({ file, project, routes, navigation }) {
   const { stations } = useStores();
-  const [, rememberSetup] = useLastSetup(project.id);
+  const [, saveLastSetup] = useLastSetup(project.id);
   const fileRouteName = getRouteNameFromFile(file.fileName);
   const [defaultRouteName, setDefaultRouteName] = useState(fileRouteName);
   const [onlyRouteName, setOnlyRouteName] = useState(null);
@@ -76,7 +76,7 @@ function ImportPreview({ file, project, routes, navigation }) {
 
   async function importStations() {
     const [routeId] = await stations.importStations(project.id, selectedStations, defaultRouteName);
-    await rememberSetup({ routeId });
+    await saveLastSetup({ routeId });
     showToast(`Imported ${formatQuantity(pins.length, 'station')}.`);
     navigation.goBack();
   }

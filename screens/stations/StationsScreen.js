@@ -9,7 +9,7 @@ import { PageList, Screen } from '../../components/Screen.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { useSensor } from '../../components/useSensor.js';
 import { formatCoordinates, joinLabels } from '../../models/labels.js';
-import { useLastSetup, useNearbyPositions } from '../../stores/hooks.js';
+import { useLastSetup, useNearbyPositions } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { withDownload } from '../projects/withDownload.js';
 import { useStationActions } from './useStationActions.js';
@@ -52,13 +52,13 @@ function StationRow({ station, index, isLast, isEditing, actions }) {
 }
 
 export const StationsScreen = withDownload(function Stations({ project, routes, navigation }) {
-  const [lastSetup, rememberSetup] = useLastSetup(project.id);
+  const [lastSetup, saveLastSetup] = useLastSetup(project.id);
   const [isEditing, setIsEditing] = useState(false);
   const [movingStation, setMovingStation] = useState(null);
   const route = routes.find(({ id }) => id === lastSetup.routeId) ?? routes[0];
   const routeId = route?.id;
   const stations = route?.stations ?? NO_STATIONS;
-  const selectRoute = (selectedId) => rememberSetup({ routeId: selectedId });
+  const selectRoute = (selectedId) => saveLastSetup({ routeId: selectedId });
   const actions = useStationActions({
     projectId: project.id,
     route,

@@ -24,10 +24,10 @@ const keepAwake = {
   /** Holds the screen on until the returned function is called. */
   acquire() {
     const tag = createUuid();
-    const activate = () => activateKeepAwakeAsync(tag).catch(ignoreError);
-    let activation = activate();
+    const activateWakeLock = () => activateKeepAwakeAsync(tag).catch(ignoreError);
+    let activation = activateWakeLock();
     const unsubscribe = appLifecycle.onForeground(() => {
-      activation = activate();
+      activation = activateWakeLock();
     });
     return () => {
       unsubscribe();

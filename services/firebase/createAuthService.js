@@ -7,7 +7,7 @@ import {
 } from 'firebase/auth';
 import { withTimeout } from './withTimeout.js';
 
-export const AUTH_TIMEOUT_MS = 15000;
+const AUTH_TIMEOUT_MS = 15000;
 
 export function createAuthService(auth) {
   const signIn = async ({ email, password }) =>

@@ -9,7 +9,7 @@ const MIN_VALUE_LENGTH = 1025;
 const MAX_VALUE_LENGTH = 400000;
 const READ_ATTEMPT_COUNT = 3;
 const CHUNK_SEPARATOR = '#';
-const DAMAGED_PREFIX = 'damaged/';
+const CORRUPT_PREFIX = 'corrupt/';
 
 function splitText(text) {
   const chunks = [];
@@ -27,10 +27,10 @@ function splitText(text) {
  * Writes run one at a time and each replaces its record atomically: an oversized record is written as new
  * chunks first and a pointer to them last.
  */
-export function createRecordStorage({ keyValueStorage, namespace, onDamagedKeysChange }) {
+export function createRecordStorage({ keyValueStorage, namespace, onCorruptKeysChange }) {
   const prefix = `v${FORMAT_VERSION}/${namespace}/`;
   const enqueue = pLimit(1);
-  const damagedKeys = new Set();
+  const corruptKeys = new Set();
   let isClosed = false;
 
   const getItem = (key, attemptNumber = 1) =>
@@ -70,14 +70,14 @@ export function createRecordStorage({ keyValueStorage, namespace, onDamagedKeysC
     await removeItems(staleChunkKeys);
   }
 
-  const readDamagedText = (key) => readText(key).catch(() => getItem(key));
+  const readCorruptText = (key) => readText(key).catch(() => getItem(key));
 
-  /** Runs `mutate` after every earlier write. A damaged record is copied before it is replaced or removed. */
+  /** Runs `mutate` after every earlier write. A corrupt record is copied before it is replaced or removed. */
   const enqueueMutation = (key, mutate) =>
     enqueue(async () => {
       if (isClosed) throw new Error(`Record storage "${namespace}" is closed; key "${key}" was not written`);
-      if (damagedKeys.has(key)) await writeText(DAMAGED_PREFIX + key, await readDamagedText(key));
-      damagedKeys.delete(key);
+      if (corruptKeys.has(key)) await writeText(CORRUPT_PREFIX + key, await readCorruptText(key));
+      corruptKeys.delete(key);
       await mutate();
     });
 
@@ -87,16 +87,16 @@ export function createRecordStorage({ keyValueStorage, namespace, onDamagedKeysC
   return {
     listKeys,
 
-    /** Returns the record parsed by `schema`, or null if it is absent or damaged. A damaged one is kept. */
+    /** Returns the record parsed by `schema`, or null if it is absent or corrupt. A corrupt one is kept. */
     async read(key, schema) {
       try {
         const text = await readText(key);
         const record = text === null ? null : schema.parse(JSON.parse(text));
-        if (damagedKeys.delete(key)) onDamagedKeysChange([...damagedKeys]);
+        if (corruptKeys.delete(key)) onCorruptKeysChange([...corruptKeys]);
         return record;
       } catch {
-        damagedKeys.add(key);
-        onDamagedKeysChange([...damagedKeys]);
+        corruptKeys.add(key);
+        onCorruptKeysChange([...corruptKeys]);
         return null;
       }
     },
@@ -106,10 +106,10 @@ export function createRecordStorage({ keyValueStorage, namespace, onDamagedKeysC
     remove: (key) =>
       enqueueMutation(key, async () => removeItems([key, ...(await listItemKeys(key + CHUNK_SEPARATOR))])),
 
-    /** Returns the stored text of every damaged record and of the records in `additionalKeys`, by key. */
-    async readDamagedRecords(additionalKeys) {
-      const keys = [...damagedKeys, ...additionalKeys, ...(await listKeys(DAMAGED_PREFIX))];
-      const texts = await Promise.all(keys.map((key) => readDamagedText(key).catch(String)));
+    /** Returns the stored text of every corrupt record and of the records in `additionalKeys`, by key. */
+    async readCorruptRecords(additionalKeys) {
+      const keys = [...corruptKeys, ...additionalKeys, ...(await listKeys(CORRUPT_PREFIX))];
+      const texts = await Promise.all(keys.map((key) => readCorruptText(key).catch(String)));
       return Object.fromEntries(keys.map((key, index) => [key, texts[index]?.trimEnd()]));
     },
 

@@ -1,6 +1,6 @@
 /**
  * Runs `task` on request, never concurrently: a request during a run causes one more run. After a rejection it
- * runs again in `getDelayMs(failureCount)`. `request` resolves with the last run's error, or null.
+ * runs again in `getDelayMs(failureCount)`. `requestRun` resolves with the last run's error, or null.
  */
 export function createRetryingTask({ clock, task, getDelayMs }) {
   let activeRun = null;
@@ -20,12 +20,12 @@ export function createRetryingTask({ clock, task, getDelayMs }) {
       );
       failureCount = lastError ? failureCount + 1 : 0;
     } while (isRequested && !isStopped);
-    if (lastError && !isStopped) cancelRetry = clock.setTimeout(request, getDelayMs(failureCount));
+    if (lastError && !isStopped) cancelRetry = clock.setTimeout(requestRun, getDelayMs(failureCount));
     activeRun = null;
     return lastError;
   }
 
-  async function request() {
+  async function requestRun() {
     if (isStopped) return null;
     isRequested = true;
     activeRun ??= runWhileRequested();
@@ -37,5 +37,5 @@ export function createRetryingTask({ clock, task, getDelayMs }) {
     cancelRetry?.();
   }
 
-  return { request, stop };
+  return { requestRun, stop };
 }

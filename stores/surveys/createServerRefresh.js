@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { localStopSchema, localSurveySchema, serverSurveyFieldsSchema } from '../../models/surveySchema.js';
+import { isUnsynced } from '../../models/uploadQueue.js';
 import { UserFacingError } from '../../models/UserFacingError.js';
 import { createRetryingTask } from '../../services/sync/createRetryingTask.js';
 
@@ -13,11 +14,12 @@ export function createServerRefresh(repository, { clock, userApi, functionsApi, 
   async function applyServerSurvey(document) {
     const localSurvey = getSurvey(document.id);
     // The upload queue alone decides when a local survey becomes synced.
-    if (localSurvey && localSurvey.status !== 'synced') return;
+    if (localSurvey && isUnsynced(localSurvey)) return;
     const externalStatus = document.externalStatus ?? localSurvey?.externalStatus;
     const survey = localSurveySchema.parse({ ...document, externalStatus });
-    const hasDamagedStops = getStops(survey.id)?.length < survey.summary.stopCount;
-    const areStopsCurrent = localSurvey?.correctedAt === survey.correctedAt && !hasDamagedStops;
+    const hasCorruptStops = getStops(survey.id)?.length < survey.summary.stopCount;
+    const areStopsCurrent =
+      localSurvey !== undefined && localSurvey.correctedAt === survey.correctedAt && !hasCorruptStops;
     if (
       areStopsCurrent &&
       Object.keys(serverSurveyFieldsSchema.shape).every((name) => survey[name] === localSurvey[name])
@@ -49,7 +51,7 @@ export function createServerRefresh(repository, { clock, userApi, functionsApi, 
 
   return {
     refreshSurvey,
-    pollExternalStatus: externalStatusPoll.request,
+    pollExternalStatus: externalStatusPoll.requestRun,
     stop: externalStatusPoll.stop,
 
     pullChanges: async () => pLimit(RESTORE_CONCURRENCY).map(await userApi.listSurveys(), applyServerSurvey),
@@ -60,7 +62,7 @@ export function createServerRefresh(repository, { clock, userApi, functionsApi, 
         throw new UserFacingError('Link your checklist account in Settings first.', { cause });
       });
       await refreshSurvey(surveyId);
-      externalStatusPoll.request();
+      externalStatusPoll.requestRun();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { compareByCreatedAt } from '../../models/primitiveSchemas.js';
 import { HISTORY_STOP_LIMIT } from '../../models/species/ranking.js';
 import { isCounted } from '../../models/surveyTotals.js';
 
@@ -18,7 +19,7 @@ export function createSpeciesHistory({ enqueue, listSurveys, getStops, readStops
   function listRecentSurveys(projectId) {
     const surveys = listSurveys()
       .filter((survey) => survey.projectId === projectId)
-      .sort((left, right) => (left.createdAt < right.createdAt ? -1 : 1));
+      .sort(compareByCreatedAt);
     let stopCount = 0;
     const startIndex = surveys.findLastIndex(
       (survey) => (stopCount += countStoredStops(survey.id)) > HISTORY_STOP_LIMIT,

@@ -4,7 +4,7 @@ import { hasPosition } from '../../models/geodesy.js';
 import { endStop, isOpen, setStopTimer } from '../../models/stopLifecycle.js';
 import { localSurveySchema } from '../../models/surveySchema.js';
 import { rebaseTimer } from '../../models/timer.js';
-import { isEditable, recoverInterruptedUpload } from '../../models/uploadQueue.js';
+import { isEditable, isUnsynced, recoverInterruptedUpload } from '../../models/uploadQueue.js';
 import { UserFacingError } from '../../models/UserFacingError.js';
 import { encodeStop, storedStopSchema } from '../../services/storage/stopRecord.js';
 
@@ -116,7 +116,7 @@ export function createSurveyRepository({ storage, clock }) {
 
     countStoredStops: (surveyId) => getStopKeys(surveyId).size,
 
-    /** Stop records whose header is missing or damaged. */
+    /** Stop records whose header is missing or corrupt. */
     listOrphanedStopKeys: () =>
       [...stopKeysBySurveyId].flatMap(([surveyId, keys]) => (getSurvey(surveyId) ? [] : [...keys])),
 
@@ -132,7 +132,7 @@ export function createSurveyRepository({ storage, clock }) {
           keys.filter((key) => key.startsWith('surveys/')),
           localSurveySchema,
         );
-        await Promise.all(headers.filter(({ status }) => status !== 'synced').map(({ id }) => loadStops(id)));
+        await Promise.all(headers.filter(isUnsynced).map(({ id }) => loadStops(id)));
         await Promise.all(Object.values(store.getState().stopsBySurveyId).map(endSupersededStops));
         await rebaseRunningTimers(now, now);
         const surveys = Object.fromEntries(

@@ -34,7 +34,7 @@ export function createSurveysStore({ services: { clock, functionsApi }, storage,
 
   async function onSubmitted(surveyId) {
     await markStationsUsed(getSurvey(surveyId));
-    uploadQueue.uploadQueued();
+    uploadQueue.uploadQueuedSurveys();
   }
 
   return {

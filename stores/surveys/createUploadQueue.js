@@ -23,14 +23,14 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
     await repository.reloadMissingStops(surveyId);
     const payload = createUploadPayload(survey, getStops(surveyId));
     if (Object.entries(survey.summary).some(([name, count]) => payload.survey.summary[name] !== count)) {
-      await saveSurvey({ ...survey, status: 'failed', lastError: 'damaged' });
+      await saveSurvey({ ...survey, status: 'failed', lastError: 'corrupt' });
       return null;
     }
     try {
       await commitSurvey({ ...survey, status: 'syncing' });
       return payload;
     } catch {
-      const failure = { reason: 'storage', isOutcomeUnknown: false, counted: true };
+      const failure = { reason: 'storage', isOutcomeUnknown: false, consumesAttempt: true };
       await saveSurvey(markAttemptFailed(survey, failure, clock.now()));
       return null;
     }
@@ -44,7 +44,7 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
       const survey = getSurvey(surveyId);
       await saveSurvey(
         failure
-          ? markAttemptFailed(survey, { ...failure, counted: isDue && canSync() }, clock.now())
+          ? markAttemptFailed(survey, { ...failure, consumesAttempt: isDue && canSync() }, clock.now())
           : { ...markSynced(survey), externalStatus: isForwardingEnabled() ? 'pending' : 'off' },
       );
       onSettled(getSurvey(surveyId));
@@ -55,14 +55,14 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
     cancelTimer?.();
     const delays = listIdleSurveys().map((survey) => getAttemptDelayMs(survey, clock.now()));
     if (canSync() && delays.length > 0)
-      cancelTimer = clock.setTimeout(() => uploadQueued(), Math.min(...delays));
+      cancelTimer = clock.setTimeout(() => uploadQueuedSurveys(), Math.min(...delays));
   }
 
-  /** Attempts each due survey, and with `early` every queued one. Resolves when the attempts have settled. */
-  async function uploadQueued({ early = false } = {}) {
+  /** Attempts each due survey, and with `ignoreBackoff` every queued one. Resolves when the attempts have settled. */
+  async function uploadQueuedSurveys({ ignoreBackoff = false } = {}) {
     for (const survey of canSync() ? listIdleSurveys() : []) {
       const isDue = getAttemptDelayMs(survey, clock.now()) === 0;
-      if (!isDue && !early) continue;
+      if (!isDue && !ignoreBackoff) continue;
       const upload = limitUploads(uploadSurvey, survey.id, isDue).finally(() => {
         activeUploads.delete(survey.id);
         scheduleNextAttempt();
@@ -74,7 +74,7 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
   }
 
   return {
-    uploadQueued,
+    uploadQueuedSurveys,
 
     /**
      * Gives a failed survey a new series of attempts, and tries a queued one ahead of its schedule. With
@@ -86,7 +86,7 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
         const summary = omitUnreadableStops ? summarizeStops(getStops(surveyId)) : survey.summary;
         if (survey.status === 'failed') await saveSurvey({ ...markQueued(survey, clock.now()), summary });
       });
-      await uploadQueued({ early: true });
+      await uploadQueuedSurveys({ ignoreBackoff: true });
     },
 
     stop: () => cancelTimer?.(),

@@ -6,8 +6,8 @@ import { formatDistance, joinLabels } from '../../models/labels.js';
 import { isOpen } from '../../models/stopLifecycle.js';
 import { getObservedSpecies } from '../../models/surveyTotals.js';
 import { getPhaseAt } from '../../models/timer.js';
-import { useElapsedSeconds, useStop } from '../../stores/hooks.js';
 import { useStores } from '../../stores/StoresContext.js';
+import { useElapsedSeconds, useStop } from '../../stores/surveyHooks.js';
 
 /** One toggle per bird of an earlier phase, which marks it as heard in this phase without adding a bird. */
 export function HeardAgainRow({ stopRef, protocol }) {

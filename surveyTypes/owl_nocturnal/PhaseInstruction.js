@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText.js';
 import { Row } from '../../components/Stack.js';
 import { formatDuration } from '../../models/labels.js';
 import { getPhaseAt } from '../../models/timer.js';
-import { useElapsedSeconds } from '../../stores/hooks.js';
+import { useElapsedSeconds } from '../../stores/surveyHooks.js';
 import { LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
 
 export function PhaseInstruction({ stopRef, protocol }) {

@@ -161,11 +161,11 @@ test('a protocol update is offered, survives a failure and leaves the running su
   await expect(app.count.timer).toHaveText(/^9:\d\d$/);
 });
 
-test('a damaged checklist is reported and hides no other', async ({ app, page }) => {
+test('a corrupt checklist is reported and hides no other', async ({ app, page }) => {
   await app.joinProject();
   await app.submitCount(['AMRO']);
   await page.evaluate(
-    (userId) => localStorage.setItem(`v1/users/${userId}/surveys/damaged`, '{"id":'),
+    (userId) => localStorage.setItem(`v1/users/${userId}/surveys/corrupt`, '{"id":'),
     app.userId,
   );
   await page.reload();

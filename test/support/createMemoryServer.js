@@ -3,7 +3,7 @@ import { TimeoutError } from 'p-timeout';
 
 const cloneData = (data) => JSON.parse(JSON.stringify(data));
 
-export const createFirebaseError = (code) =>
+const createFirebaseError = (code) =>
   Object.assign(new Error(`Request failed with code "${code}"`), { name: 'FirebaseError', code });
 
 /**
@@ -50,8 +50,8 @@ export function createMemoryServer(initialDocuments = {}) {
       if (fault === 'reject') throw createFirebaseError('permission-denied');
       if (fault === 'stall') {
         return new Promise((resolve, reject) => {
-          const deliver = () => Promise.resolve(userId).then(handleRequest).then(resolve, reject);
-          server.stalledRequests.push({ deliver, timeOut: () => reject(new TimeoutError()) });
+          const deliverRequest = () => Promise.resolve(userId).then(handleRequest).then(resolve, reject);
+          server.stalledRequests.push({ deliverRequest, timeOut: () => reject(new TimeoutError()) });
         });
       }
       const result = handleRequest(userId);

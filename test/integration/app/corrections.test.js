@@ -25,7 +25,7 @@ test("the phone shows the portal's correction and retraction after a refresh", a
     { date: '2027-06-01', routeName: 'Marsh Loop', stops: [{ stationName: 'Cedar Swamp', detections }] },
   );
   await stores.surveys.submitSurvey(surveyId);
-  await stores.surveys.uploadQueued();
+  await stores.surveys.uploadQueuedSurveys();
 
   const [robin, sparrow] = stores.surveys.getStops(surveyId)[0].observations;
   const rows = [

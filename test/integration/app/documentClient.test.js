@@ -11,6 +11,7 @@ import { attemptUpload } from '../../../services/sync/attemptUpload.js';
 import { controlFaultProxy, ports } from '../../support/backend.js';
 import { buildUploadPayload } from '../../support/builders.js';
 import { createMemoryServer } from '../../support/createMemoryServer.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 async function connectEmulator() {
   const { auth, firestore, disconnect } = connectFirebase({
@@ -100,9 +101,8 @@ test('a stalled write times out and still commits later', async () => {
   await expect(client.writeDocuments([{ path, data: route }], 200)).rejects.toMatchObject({
     name: 'TimeoutError',
   });
+  await waitUntil(async () => (await setFault()).commits.length === 1);
   await setFault('none');
-  let document = null;
-  while (!document) document = await client.readDocument(path);
-  expect(document).toEqual(route);
+  expect(await waitUntil(() => client.readDocument(path))).toEqual(route);
   await disconnect();
 });

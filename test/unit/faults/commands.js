@@ -154,7 +154,7 @@ const COMMANDS = {
     2,
     (_expected, phone) => phone.server.stalledRequests.forEach((request) => request.timeOut()),
   ],
-  deliverStalledRequest: [1, (_expected, phone) => phone.server.stalledRequests.shift()?.deliver()],
+  deliverStalledRequest: [1, (_expected, phone) => phone.server.stalledRequests.shift()?.deliverRequest()],
   failStorageWrites: [
     2,
     injectWriteFaults((parameter) =>

@@ -13,7 +13,7 @@ const TIMEOUT_MS = 60000 + RUN_COUNT * 1000;
 async function recoverFromFaults(expected, phone) {
   phone.writeFaults = [];
   phone.server.getFault = () => null;
-  await Promise.all(phone.server.stalledRequests.map((request) => request.deliver()));
+  await Promise.all(phone.server.stalledRequests.map((request) => request.deliverRequest()));
   await phone.setOnline(true);
   await phone.launchApp();
   const syncedIds = [];

@@ -7,12 +7,12 @@ function createStorage() {
     items,
     adapters: { keyValueStorage },
   } = createNodeDevice();
-  const onDamagedKeysChange = jest.fn();
+  const onCorruptKeysChange = jest.fn();
   return {
     items,
     keyValueStorage,
-    onDamagedKeysChange,
-    records: createRecordStorage({ keyValueStorage, namespace: 'test', onDamagedKeysChange }),
+    onCorruptKeysChange,
+    records: createRecordStorage({ keyValueStorage, namespace: 'test', onCorruptKeysChange }),
   };
 }
 
@@ -54,11 +54,11 @@ test.each([0, 1, 2])(
   },
 );
 
-test('a damaged record is reported, and its text survives being overwritten', async () => {
-  const { items, records, onDamagedKeysChange } = createStorage();
+test('a corrupt record is reported, and its text survives being overwritten', async () => {
+  const { items, records, onCorruptKeysChange } = createStorage();
   items.set('v1/test/key', '{"truncated');
   expect(await records.read('key', z.string())).toBeNull();
-  expect(onDamagedKeysChange).toHaveBeenCalledWith(['key']);
+  expect(onCorruptKeysChange).toHaveBeenCalledWith(['key']);
   await records.write('key', 'replacement');
-  expect(await records.readDamagedRecords([])).toEqual({ 'damaged/key': '{"truncated' });
+  expect(await records.readCorruptRecords([])).toEqual({ 'corrupt/key': '{"truncated' });
 });

@@ -85,29 +85,29 @@ test.each(['fail', 'fail-after-write'])(
 test('an unparsable survey is kept, reported and exported, and the others upload', async () => {
   const phone = await createJoinedPhone();
   await phone.setOnline(false);
-  const [damagedId] = [await phone.submitCount(), await phone.submitCount(), await phone.submitCount()];
-  phone.device.items.set(findKey(phone, `surveys/${damagedId}`), '{"trunc');
+  const [corruptId] = [await phone.submitCount(), await phone.submitCount(), await phone.submitCount()];
+  phone.device.items.set(findKey(phone, `surveys/${corruptId}`), '{"trunc');
   await phone.launchApp();
   await phone.setOnline(true);
   expect(phone.listServerDocuments('surveys')).toHaveLength(2);
-  expect(phone.stores.storage.getState().damagedKeys).toEqual([`surveys/${damagedId}`]);
+  expect(phone.stores.storage.getState().corruptKeys).toEqual([`surveys/${corruptId}`]);
   await expect(phone.stores.account.signOut()).rejects.toMatchObject({ code: 'unsynced-data' });
 
   await phone.stores.files.exportAllData();
-  const { damagedRecords } = JSON.parse(
+  const { corruptRecords } = JSON.parse(
     strFromU8(unzipSync(phone.device.sharedFiles[0].content)['records.json']),
   );
-  expect(Object.values(damagedRecords)).toEqual(['{"trunc', expect.stringContaining('AMRO')]);
+  expect(Object.values(corruptRecords)).toEqual(['{"trunc', expect.stringContaining('AMRO')]);
 });
 
-test('a survey with a damaged stop is not uploaded in part', async () => {
+test('a survey with a corrupt stop is not uploaded in part', async () => {
   const phone = await createJoinedPhone();
   await phone.setOnline(false);
   const surveyId = await phone.submitCount();
   phone.device.items.set(findKey(phone, `stops/${surveyId}`), '');
   await phone.launchApp();
   await phone.setOnline(true);
-  expect(phone.surveys.getSurvey(surveyId)).toMatchObject({ status: 'failed', lastError: 'damaged' });
+  expect(phone.surveys.getSurvey(surveyId)).toMatchObject({ status: 'failed', lastError: 'corrupt' });
   expect(phone.listServerDocuments('surveys')).toEqual([]);
 });
 
@@ -128,14 +128,14 @@ test('Submit refuses while a stop is unreadable, and includes it once it can be 
   phone.stopReadFailureCount = 0;
   await phone.submitSurvey(surveyId);
   expect(phone.listServerDocuments(`surveys/${surveyId}/stops`)).toHaveLength(2);
-  expect(phone.stores.storage.getState().damagedKeys).toEqual([]);
+  expect(phone.stores.storage.getState().corruptKeys).toEqual([]);
 });
 
 test.each([
   ['error', 1],
   ['drop-response', 2],
 ])(
-  'after the fault "%s" and damage to a stop, sending the rest leaves %d stops on the server',
+  'after the fault "%s" and corruption of a stop, sending the rest leaves %d stops on the server',
   async (fault, stopCount) => {
     const phone = await createJoinedPhone();
     phone.server.getFault = () => fault;
@@ -185,7 +185,7 @@ test('the frozen format version 1 fixture opens whole under another document dir
   });
   const { storage, stations, offlineAreas, preferences } = phone.stores;
   await phone.stores.sync.refreshAccount();
-  expect(storage.getState().damagedKeys).toEqual([]);
+  expect(storage.getState().corruptKeys).toEqual([]);
   expect((await phone.surveys.listSurveys()).map(({ id, status }) => `${id}: ${status}`).sort()).toEqual([
     'draft-survey: draft',
     'queued-survey: synced',

@@ -101,7 +101,7 @@ test.each(['timeout', 'termination'])(
     expect(phone.surveys.getSurvey(surveyId)).toMatchObject({ status: 'queued', hasUnknownOutcome: true });
     setUploadFault(null);
     await phone.setOnline(true);
-    await phone.server.stalledRequests[0].deliver();
+    await phone.server.stalledRequests[0].deliverRequest();
     expect([getStatus(surveyId), phone.listServerDocuments('surveys').length]).toEqual(['synced', 1]);
   },
 );
@@ -131,7 +131,7 @@ test("after a switch with an upload in flight, the next user sees and uploads no
   await phone.stores.account.signOut({ discardUnsyncedData: true });
   setUploadFault(null);
   await phone.signIn('user-b');
-  await phone.server.stalledRequests[0].deliver();
+  await phone.server.stalledRequests[0].deliverRequest();
   await phone.advanceSeconds(3600);
   expect([
     await phone.surveys.listSurveys(),

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { FormSheet } from '../../components/forms/FormSheet.js';
-import { NUMBER_KEYBOARD, TextField } from '../../components/forms/TextField.js';
-import { useValidatedForm } from '../../components/forms/useValidatedForm.js';
-import { Row } from '../../components/Stack.js';
 import { startFormSchema } from '../../models/formSchemas.js';
 import { useStores } from '../../stores/StoresContext.js';
+import { Row } from '../Stack.js';
+import { FormSheet } from './FormSheet.js';
+import { NUMBER_KEYBOARD, TextField } from './TextField.js';
+import { useValidatedForm } from './useValidatedForm.js';
 
 /** The date, start time and observer count of a survey. */
 export function StartFields({ form }) {
