@@ -1,6 +1,5 @@
 // A fix is `{lat, lng, accuracyM, timestamp}`; `accuracyM` is -1 when the device does not report it.
 import { getBearing, getDestination, getDistanceM, getPosition, hasPosition } from './geodesy.js';
-import { measureObservation } from './observations.js';
 import { getStationFields, isOpen } from './stopLifecycle.js';
 import { getElapsedMs } from './timer.js';
 
@@ -14,17 +13,19 @@ export const isRecentFix = (fix, now) => Boolean(fix) && now - fix.timestamp <= 
 
 const getUncertaintyM = ({ accuracyM }) => (accuracyM > 0 ? accuracyM : Infinity);
 
-function moveStop(stop, protocol, position, positionSource) {
-  const movedStop = {
+/** Pins keep their distance and bearing, because that is what the observer estimated. */
+function moveStop(stop, position, positionSource) {
+  const movePin = (observation) =>
+    hasPosition(observation)
+      ? { ...observation, ...getDestination(position, observation.distanceM, getBearing(stop, observation)) }
+      : observation;
+  return {
     ...stop,
     ...getPosition(position),
     positionSource,
     accuracyM: positionSource === 'gps' ? position.accuracyM : -1,
+    observations: stop.observations.map(movePin),
   };
-  const observations = stop.observations.map((observation) =>
-    measureObservation(observation, movedStop, protocol),
-  );
-  return { ...movedStop, observations };
 }
 
 function isBetterFix(stop, fix) {
@@ -43,27 +44,21 @@ export function applyFix(stop, protocol, fix, now) {
     Math.max(now - Date.parse(stop.startedAt), getElapsedMs(stop.timer, now)) - (now - fix.timestamp);
   const firstFixWindowMs = (protocol.countMinutes || UNTIMED_FIRST_FIX_MINUTES) * 60000;
   if (offsetMs < 0 || offsetMs > (stop.hasReceivedFix ? FIX_WINDOW_MS : firstFixWindowMs)) return stop;
-  if (isBetterFix(stop, fix)) return { ...moveStop(stop, protocol, fix, 'gps'), hasReceivedFix: true };
+  if (isBetterFix(stop, fix)) return { ...moveStop(stop, fix, 'gps'), hasReceivedFix: true };
   return stop.hasReceivedFix ? stop : { ...stop, hasReceivedFix: true };
 }
 
-/** Sets the position that the observer chose; later fixes do not move it. Pins keep their coordinates. */
-export const setStopPosition = (stop, protocol, position, positionSource) => ({
-  ...moveStop(stop, protocol, position, positionSource),
+/** Sets the position that the observer chose; later fixes do not move it. */
+export const setStopPosition = (stop, position, positionSource) => ({
+  ...moveStop(stop, position, positionSource),
   positionLocked: true,
 });
 
 /** Assigns another station, or none, to the stop. A position copied from the previous station follows. */
-export function setStopStation(stop, protocol, station) {
+export function setStopStation(stop, station) {
   const assignedStop = { ...stop, ...getStationFields(station) };
   const keepsPosition = hasPosition(stop) && stop.positionSource !== 'station';
   if (keepsPosition) return assignedStop;
   if (!station) return { ...assignedStop, positionSource: hasPosition(stop) ? 'map' : null };
-  // Pins were placed relative to the wrong station, so they keep their distance and bearing.
-  const observations = stop.observations.map((observation) =>
-    hasPosition(observation)
-      ? { ...observation, ...getDestination(station, observation.distanceM, getBearing(stop, observation)) }
-      : observation,
-  );
-  return moveStop({ ...assignedStop, observations }, protocol, station, 'station');
+  return moveStop(assignedStop, station, 'station');
 }

@@ -16,6 +16,9 @@ import { useMapGestures } from './useMapGestures.js';
 
 const OFFSCREEN_MARGIN = 40;
 
+/** A browser would follow the touch with a click on whatever sheet the tap has just opened. */
+const preventEmulatedClick = (event) => event.cancelable && event.preventDefault();
+
 function Pins({ viewport, pins, activePin }) {
   const isVisible = ({ x, y }) => Math.min(x, y, viewport.width - x, viewport.height - y) > -OFFSCREEN_MARGIN;
   const markers = pins
@@ -74,7 +77,12 @@ export const GridMap = memo(function GridMap({
   const { pins, selectedPinId } = pinProps;
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="grid-map" collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        testID="grid-map"
+        onTouchEnd={preventEmulatedClick}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
         <View style={styles.layers}>
           <Svg {...size} style={styles.layers}>
             <GridLines viewport={viewport} origin={fittedCamera.center} />

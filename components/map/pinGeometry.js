@@ -2,7 +2,7 @@ import { getScreenPoint } from '../../models/mapProjection.js';
 
 export const PIN_HEIGHT = 20;
 export const PIN_STEM = 7;
-const HIT_MARGIN = 6;
+const HIT_MARGIN = 4;
 
 /** Beyond this number of pins, labels would hide each other and slow down panning. */
 export const MAX_LABELLED_PINS = 80;

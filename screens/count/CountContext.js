@@ -14,6 +14,8 @@ export const createViewStore = () =>
     isFlyover: false,
     /** Null selects the most recent observation. */
     selectedObservationId: null,
+    /** Shown in the last-entry bar instead of the selected observation, but never moved by a map tap. */
+    pressedPinId: null,
     /** `count`, `detection` or `distanceBand` while its choices are open above the last-entry bar. */
     quickField: null,
     isSearching: false,
@@ -24,11 +26,13 @@ export const useViewState = (selector) => useStore(useCount().view, selector);
 
 export const useCurrentStop = (selector) => useStop(useCount().stopRef, selector);
 
-/** Returns the observation that a map tap places and that the last-entry bar edits. */
-export const getActiveObservation = ({ observations }, selectedId) =>
-  observations.find(({ id }) => id === selectedId) ?? observations.at(-1);
+export const findObservation = ({ observations }, id) =>
+  observations.find((observation) => observation.id === id) ?? observations.at(-1);
 
+export const selectActiveId = (state) => state.pressedPinId ?? state.selectedObservationId;
+
+/** Returns the observation that the last-entry bar edits. */
 export function useActiveObservation() {
-  const selectedId = useViewState((state) => state.selectedObservationId);
-  return useCurrentStop((stop) => getActiveObservation(stop, selectedId));
+  const activeId = useViewState(selectActiveId);
+  return useCurrentStop((stop) => findObservation(stop, activeId));
 }

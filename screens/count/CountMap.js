@@ -25,7 +25,7 @@ function formatMapLabel({ stop, observation, isPlacingStop, directions }) {
 export function CountMap({ mapRef }) {
   const { surveys } = useStores();
   const { protocol, stopRef, routes, view } = useCount();
-  const { placeEntry, selectEntry, showEntries } = useEntryActions();
+  const { placeEntry, showEntries } = useEntryActions();
   const stop = useCurrentStop((current) => ({
     ...getPosition(current),
     stationName: current.stationName,
@@ -33,6 +33,8 @@ export function CountMap({ mapRef }) {
   }));
   const placedObservations = useCurrentStop((current) => current.observations.filter(hasPosition));
   const observation = useActiveObservation();
+  const selectedId = useViewState((state) => state.selectedObservationId);
+  const target = useCurrentStop((current) => findObservation(current, selectedId));
   const expectsFix = useStoreState('location', ({ access }) => access === 'granted' || access === 'unknown');
   const isPlacingStop = useViewState((state) => state.isPlacingStop) || (!hasPosition(stop) && !expectsFix);
   const directions = useStoreState(
@@ -51,14 +53,18 @@ export function CountMap({ mapRef }) {
     [showEntries],
   );
 
+  const showPin = (pressedPinId) => view.setState({ pressedPinId, quickField: null });
+
+  /** A tap that follows a press on another pin is a second try at placing the same bird. */
   async function handlePress(position) {
-    view.setState({ isPlacingStop: false, quickField: null });
+    view.setState({ isPlacingStop: false, pressedPinId: null, quickField: null });
     if (isPlacingStop) await surveys.setStopPosition(stopRef, position, 'map');
-    else if (observation) await placeEntry(observation.id, position);
+    else if (target && (target === observation || !hasPosition(target)))
+      await placeEntry(target.id, position);
   }
 
   function handlePinDragEnd(observationId, position) {
-    selectEntry(observationId);
+    showPin(observationId);
     return placeEntry(observationId, position);
   }
 
@@ -73,7 +79,7 @@ export function CountMap({ mapRef }) {
         label={formatMapLabel({ stop, observation, isPlacingStop, directions })}
         action={action}
         onPress={handlePress}
-        onPinPress={selectEntry}
+        onPinPress={showPin}
         onPinDragEnd={handlePinDragEnd}
         style={StyleSheet.absoluteFill}
       />

@@ -17,7 +17,8 @@ import { useStores } from '../../stores/StoresContext.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { LARGE_TEXT_SCALE, SPACING } from '../../theme/tokens.js';
 import {
-  getActiveObservation,
+  findObservation,
+  selectActiveId,
   useActiveObservation,
   useCount,
   useCurrentStop,
@@ -48,7 +49,7 @@ const IncrementChip = memo(function IncrementChip() {
   const { stopRef, view } = useCount();
 
   async function incrementCount() {
-    const { id } = getActiveObservation(surveys.getStop(stopRef), view.getState().selectedObservationId);
+    const { id } = findObservation(surveys.getStop(stopRef), selectActiveId(view.getState()));
     if (await surveys.incrementObservationCount(stopRef, id)) device.haptics.signalEntry();
   }
 

@@ -17,7 +17,8 @@ export function useEntryActions() {
   const confirmPin = usePinConfirmation(protocol);
 
   return useMemo(() => {
-    const selectEntry = (selectedObservationId) => view.setState({ selectedObservationId, quickField: null });
+    const selectEntry = (selectedObservationId) =>
+      view.setState({ selectedObservationId, pressedPinId: null, quickField: null });
 
     async function addEntry(species) {
       const { detection, isFlyover } = view.getState();

@@ -86,10 +86,9 @@ export function createEntryActions({ editSurvey, getStop, getStops, saveStop }) 
       updateStop(stopRef, (stop, protocol, now) => applyFix(stop, protocol, fix, now)),
 
     setStopPosition: (stopRef, position, positionSource) =>
-      updateStop(stopRef, (stop, protocol) => setStopPosition(stop, protocol, position, positionSource)),
+      updateStop(stopRef, (stop) => setStopPosition(stop, position, positionSource)),
 
-    setStopStation: (stopRef, station) =>
-      updateStop(stopRef, (stop, protocol) => setStopStation(stop, protocol, station)),
+    setStopStation: (stopRef, station) => updateStop(stopRef, (stop) => setStopStation(stop, station)),
 
     setStopFieldValues: (stopRef, values) => updateFieldValues(stopRef, () => values),
 

@@ -109,6 +109,25 @@ test('pins can be dropped, selected when they overlap, dragged and refused when 
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
+  test('a tap that hits another pin moves no bird, and a far tap asks for confirmation', async ({
+    app,
+    page,
+  }) => {
+    const touchMap = (distanceM, degrees) =>
+      app.count.getMapPoint(distanceM, degrees).then(({ x, y }) => page.touchscreen.tap(x, y));
+    await app.count.tapSpecies('AMRO');
+    await touchMap(40);
+    await app.count.tapSpecies('SOSP');
+    await touchMap(45, 80);
+    await expect(app.count.mapLabel).toHaveText(/^AMRO/);
+    await app.pressButtons('Zoom out');
+    await touchMap(220, 135);
+    await app.pressButtons('Place pin');
+    await expect
+      .poll(() => app.count.readObservations())
+      .toMatchObject([{ distanceBand: 0 }, { distanceBand: 2 }]);
+  });
+
   test('overlapping taps of two thumbs add two birds, and the keyboard adds one', async ({
     app,
     page,
@@ -170,7 +189,7 @@ test('the timer pauses, survives a restart and flags late entries', async ({ app
 
 test('weak, distant, missing and approximate GPS are explained and never block', async ({ app }) => {
   await app.pressButtons('Next stop', 'Start count');
-  await expect(app.getText('You are 300 m from the station')).toBeVisible();
+  await expect(app.getText('You are 300 m from Beaver Pond.')).toBeVisible();
   await app.pressButtons('Use my position', 'Next stop');
 
   await app.setConditions({ hasGpsSignal: false });

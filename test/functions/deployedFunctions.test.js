@@ -1,6 +1,6 @@
 // The exports of functions/index.js in the Functions emulator, called through the client SDK as the app calls them.
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { waitUntil } from '../support/waitUntil.js';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
@@ -26,7 +26,6 @@ import { buildUploadPayload } from '../support/builders.js';
 import { createProviderControl, RETURN_URL, submitSignInForm } from './support/providerClient.js';
 
 const PASSWORD = 'test-password';
-const TRIGGER_TIMEOUT_MS = 90000;
 const ports = getPorts(Number(process.env.PORT_OFFSET));
 
 beforeAll(() => setLogLevel('silent'));
@@ -76,16 +75,11 @@ async function uploadSurvey({ firestore, profileRef, userId }) {
   return surveyRef;
 }
 
-async function waitForFinalStatus(surveyRef) {
-  const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
-  while (Date.now() < deadline) {
+const waitForFinalStatus = (surveyRef) =>
+  waitUntil(async () => {
     const survey = (await getDoc(surveyRef)).data();
-    if (survey.externalStatus && survey.externalStatus !== 'pending')
-      return surveyDocumentSchema.parse(survey);
-    await sleep(100);
-  }
-  throw new Error(`${surveyRef.path} has no final externalStatus after ${TRIGGER_TIMEOUT_MS} ms`);
-}
+    return survey.externalStatus && survey.externalStatus !== 'pending' && surveyDocumentSchema.parse(survey);
+  });
 
 test('every callable rejects an anonymous client', async () => {
   const { callFunction } = createClient();
