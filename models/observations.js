@@ -6,7 +6,7 @@ import { LIMITS } from './limits.js';
 import { formatInstant } from './primitiveSchemas.js';
 import { resetCount, startStop } from './stopLifecycle.js';
 import { observationSchema, speciesSnapshotSchema } from './surveySchema.js';
-import { getElapsedSeconds, getPhaseAt, isExpired } from './timer.js';
+import { getElapsedSeconds, getPhaseAt, isExpired, isTimed } from './timer.js';
 import { parseUserInput, UserFacingError } from './UserFacingError.js';
 
 /** Replaces the observations and keeps `stop.species` equal to the set of species that they refer to. */
@@ -18,7 +18,7 @@ function setObservations(stop, observations, addedSpecies) {
 }
 
 /** Recomputes `distanceM`, and `distanceBand` unless the observer chose it, from the pin. */
-export function measureObservation(observation, stop, protocol) {
+function measureObservation(observation, stop, protocol) {
   const distanceM = hasPosition(observation) ? getDistanceM(stop, observation) : null;
   const distanceBand = observation.manualBand
     ? observation.distanceBand
@@ -49,24 +49,50 @@ export function findProtocolViolations(observation, protocol) {
     .map(([field, noun]) => ({ field, message: `This project has no such ${noun}.` }));
 }
 
-/** Adds one individual of `species`. The first observation of a waiting stop starts its timer. */
-export function addObservation(stop, protocol, { id, species, detection, now }) {
-  if (stop.endedAt !== null) throw new UserFacingError('This stop has ended. Reopen it to add to it.');
+const getTiming = (protocol, elapsedSeconds) => ({
+  minuteOfCount: Math.floor(elapsedSeconds / 60) + 1,
+  late: isExpired(protocol, elapsedSeconds),
+  phaseId: getPhaseAt(protocol.phases, elapsedSeconds)?.id ?? null,
+});
+
+/** Returns `{value, label}` for the start, in seconds, of each phase or else each minute that `stop` reached. */
+export function getTimingOptions(stop, { phases, countMinutes }) {
+  const periods =
+    phases.length > 0
+      ? phases
+      : Array.from({ length: countMinutes }, (_, index) => ({
+          name: `Minute ${index + 1}`,
+          durationSeconds: 60,
+        }));
+  const options = [];
+  let startSeconds = 0;
+  for (const { name, durationSeconds } of periods) {
+    if (startSeconds <= stop.elapsedSeconds) options.push({ value: startSeconds, label: name });
+    startSeconds += durationSeconds;
+  }
+  return options;
+}
+
+/**
+ * Adds one individual of `species`. The first observation of a waiting stop starts its timer. With `wasMissed`,
+ * it corrects a stop that may have ended, and is timed at the end of the count rather than late.
+ */
+export function addObservation(stop, protocol, { id, species, detection, now, wasMissed = false }) {
+  if (stop.skipped || (stop.endedAt !== null && !wasMissed))
+    throw new UserFacingError('This stop has ended. Reopen it to add to it.');
   if (stop.observations.length >= LIMITS.observationsPerStop) {
     const limit = formatInteger(LIMITS.observationsPerStop);
     throw new UserFacingError(`A stop can hold up to ${limit} entries. Raise the count of an entry instead.`);
   }
   const startedStop = stop.startedAt === null ? { ...startStop(stop, now), startObservationId: id } : stop;
-  const elapsedSeconds = getElapsedSeconds(startedStop.timer, now);
+  const maxSeconds = wasMissed && isTimed(protocol) ? protocol.countMinutes * 60 - 1 : Infinity;
   const observation = parseUserInput(observationSchema, {
     id,
     stopId: stop.id,
     speciesCode: species.code,
     count: 1,
     detection,
-    minuteOfCount: Math.floor(elapsedSeconds / 60) + 1,
-    late: isExpired(protocol, elapsedSeconds),
-    phaseId: getPhaseAt(protocol.phases, elapsedSeconds)?.id,
+    ...getTiming(protocol, Math.min(maxSeconds, getElapsedSeconds(startedStop.timer, now))),
     createdAt: formatInstant(now),
   });
   return setObservations(startedStop, [...stop.observations, observation], species);
@@ -74,9 +100,15 @@ export function addObservation(stop, protocol, { id, species, detection, now }) 
 
 /**
  * Applies `changes` to one observation. `species` replaces the species; `position` moves the pin and null
- * removes it; a `distanceBand` index is the observer's choice and null returns the band to the pin.
+ * removes it; a `distanceBand` index is the observer's choice and null returns the band to the pin;
+ * `elapsedSeconds` corrects the minute, the phase and `late`.
  */
-export function updateObservation(stop, protocol, observationId, { species, position, ...changes }) {
+export function updateObservation(
+  stop,
+  protocol,
+  observationId,
+  { species, position, elapsedSeconds = null, ...changes },
+) {
   const current = stop.observations.find((observation) => observation.id === observationId);
   if (!current) throw new UserFacingError('That entry no longer exists.');
   if (position && !hasPosition(stop)) {
@@ -85,10 +117,12 @@ export function updateObservation(stop, protocol, observationId, { species, posi
   const edited = parseUserInput(observationSchema, {
     ...current,
     ...changes,
+    ...(elapsedSeconds !== null && getTiming(protocol, elapsedSeconds)),
     ...(species && { speciesCode: species.code }),
     ...(position !== undefined && { lat: position?.lat, lng: position?.lng }),
     ...(changes.distanceBand !== undefined && { manualBand: changes.distanceBand !== null }),
   });
+  edited.repeatPhaseIds = edited.repeatPhaseIds.filter((phaseId) => phaseId !== edited.phaseId);
   const [violation] = findProtocolViolations(edited, protocol);
   if (violation) throw new UserFacingError(violation.message);
   const observations = stop.observations.map((observation) =>

@@ -100,6 +100,16 @@ export function endStop(stop, now) {
   return { ...pausedStop, endedAt, positionLocked: true, startObservationId: null };
 }
 
+/** Ends the stop `minutes` after its start, for an untimed count whose timer was left running. */
+export function setStopDuration(stop, minutes) {
+  const accumulatedMs = minutes * 60000;
+  const updatedAt = Date.parse(stop.startedAt) + accumulatedMs;
+  return endStop(
+    setStopTimer({ ...stop, endedAt: null }, { accumulatedMs, updatedAt, running: false }),
+    updatedAt,
+  );
+}
+
 export function reopenStop(stop, protocol, now) {
   if (stop.skipped) return resetStop({ ...stop, stopFieldValues: getInitialStopFieldValues(protocol) });
   const openStop = { ...stop, endedAt: null };

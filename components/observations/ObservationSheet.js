@@ -10,7 +10,9 @@ import {
   joinLabels,
   SEX_LABELS,
 } from '../../models/labels.js';
+import { getTimingOptions } from '../../models/observations.js';
 import { getObservedSpecies } from '../../models/surveyTotals.js';
+import { isTimed } from '../../models/timer.js';
 import { useDownload } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
 import { Button } from '../Button.js';
@@ -26,7 +28,11 @@ import { BreedingCodeSheet } from './BreedingCodeSheet.js';
 import { PinSheet } from './PinSheet.js';
 import { SpeciesSheet } from './SpeciesSheet.js';
 
-const formSchema = observationFormSchema.extend({ species: z.any(), position: z.any() });
+const formSchema = observationFormSchema.extend({
+  species: z.any(),
+  position: z.any(),
+  elapsedSeconds: z.int().nullable(),
+});
 const withUnknownOption = (labels) => [{ value: null, label: 'Unknown' }, ...getOptions(labels)];
 
 /** A row that edits the form field `name` in another sheet. `describeValue` returns the row's text. */
@@ -86,6 +92,7 @@ export function ObservationSheet({ protocol, stop, observation, onClose }) {
     defaultValues: {
       ...observation,
       species,
+      elapsedSeconds: null,
       count: String(observation.count),
       position: hasPosition(observation) ? getPosition(observation) : null,
       distanceBand: observation.manualBand ? observation.distanceBand : null,
@@ -157,6 +164,17 @@ export function ObservationSheet({ protocol, stop, observation, onClose }) {
       )}
       <ChipField form={form} name="sex" label="Sex" options={withUnknownOption(SEX_LABELS)} />
       <ChipField form={form} name="age" label="Age" options={withUnknownOption(AGE_LABELS)} />
+      {isTimed(protocol) && (
+        <SelectField
+          form={form}
+          name="elapsedSeconds"
+          label="First detected"
+          options={[
+            { value: null, label: `As entered, in minute ${observation.minuteOfCount}` },
+            ...getTimingOptions(stop, protocol),
+          ]}
+        />
+      )}
       {laterPhases.length > 0 && <RepeatPhasesField form={form} phases={laterPhases} />}
       <TextField form={form} name="comment" label="Note" multiline />
       <Button variant="danger" icon="trash-outline" label="Delete entry" onPress={deleteEntry} />

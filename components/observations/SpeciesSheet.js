@@ -11,7 +11,7 @@ export function SpeciesSheet({ speciesList, onClose }) {
   const results = useSpeciesSearch({ speciesList })(query);
   const chooseFirstResult = () => query.trim() && results.length > 0 && onClose(results[0]);
   return (
-    <Sheet title="Change species" scrollable={false} fullHeight onClose={onClose}>
+    <Sheet title="Choose a species" scrollable={false} fullHeight onClose={onClose}>
       <SearchInput
         label="Search species"
         autoFocus

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Caption } from '../../components/AppText.js';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card, FactList } from '../../components/Card.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
@@ -137,5 +138,18 @@ function SubmittedDetails({ survey }) {
   );
 }
 
-export const ReviewForm = ({ survey }) =>
-  isEditable(survey) ? <EditableDetails survey={survey} /> : <SubmittedDetails survey={survey} />;
+function EmptyDetails({ survey }) {
+  const { continueCount, deleteChecklist } = useChecklistActions(survey.id);
+  return (
+    <>
+      <Banner message="A checklist needs at least one stop before it can be saved or submitted." />
+      <Button variant="primary" label="Back to the count" onPress={continueCount} />
+      <Button variant="danger" label="Delete checklist" onPress={deleteChecklist} />
+    </>
+  );
+}
+
+export function ReviewForm({ survey, hasStops }) {
+  if (!isEditable(survey)) return <SubmittedDetails survey={survey} />;
+  return hasStops ? <EditableDetails survey={survey} /> : <EmptyDetails survey={survey} />;
+}

@@ -30,11 +30,10 @@ const createStopRows = (stops) =>
 const createTotalRow = (total) => ({ id: total.species.code, Component: SpeciesTotalRow, total });
 
 function Review({ survey, stops }) {
-  const speciesTotals = useMemo(() => getSpeciesTotals(stops), [stops]);
   const [listName, setListName] = useState('stops');
   const rows = useMemo(
-    () => (listName === 'stops' ? createStopRows(stops) : speciesTotals.map(createTotalRow)),
-    [listName, stops, speciesTotals],
+    () => (listName === 'stops' ? createStopRows(stops) : getSpeciesTotals(stops).map(createTotalRow)),
+    [listName, stops],
   );
   return (
     <PageList
@@ -42,8 +41,8 @@ function Review({ survey, stops }) {
       renderItem={({ item: { Component, ...rowProps } }) => <Component survey={survey} {...rowProps} />}
       ListHeaderComponent={
         <Stack>
-          <ReviewSummary survey={survey} stops={stops} speciesTotals={speciesTotals} />
-          <ReviewForm survey={survey} />
+          <ReviewSummary survey={survey} stops={stops} />
+          <ReviewForm survey={survey} hasStops={stops.some(isRecorded)} />
           <ReviewMap survey={survey} stops={stops} />
           <ChipGroup
             itemRole="tab"

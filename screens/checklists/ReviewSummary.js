@@ -2,16 +2,15 @@ import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { FactList } from '../../components/Card.js';
 import { formatQuantity, formatSurveyStart } from '../../models/labels.js';
-import { exceedsExpectedCount, getSurveyDurationMinutes, summarizeStops } from '../../models/surveyTotals.js';
+import { getReviewWarnings } from '../../models/reviewWarnings.js';
+import { getSurveyDurationMinutes, summarizeStops } from '../../models/surveyTotals.js';
+import { isEditable } from '../../models/uploadQueue.js';
 import { formatStopCounts, formatTotals } from './summaryLabels.js';
 
-const formatHighTotal = ({ species, individualCount }) =>
-  `${individualCount} ${species.commonName} (usually up to ${species.maxExpectedCount})`;
-
-export function ReviewSummary({ survey, stops, speciesTotals }) {
+export function ReviewSummary({ survey, stops }) {
   const summary = summarizeStops(stops);
   const durationMinutes = getSurveyDurationMinutes(stops, survey.protocol);
-  const highTotals = speciesTotals.filter(exceedsExpectedCount);
+  const warnings = isEditable(survey) ? getReviewWarnings(stops, survey.protocol) : [];
   return (
     <>
       <AppText variant="title">{survey.protocol.name}</AppText>
@@ -25,12 +24,9 @@ export function ReviewSummary({ survey, stops, speciesTotals }) {
           ['Recorded', formatTotals(summary, survey.protocol)],
         ]}
       />
-      {highTotals.length > 0 && (
-        <Banner
-          tone="warning"
-          message={`High count: ${highTotals.map(formatHighTotal).join('; ')}. If it's right, a comment helps.`}
-        />
-      )}
+      {warnings.map((message) => (
+        <Banner key={message} tone="warning" message={message} />
+      ))}
       {survey.correctedAt && <Banner message="The project team has corrected this checklist." />}
     </>
   );

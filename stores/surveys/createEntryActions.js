@@ -3,7 +3,13 @@ import { createFieldValuesSchema, getStopFields } from '../../models/fieldDefini
 import { formatInteger } from '../../models/labels.js';
 import { LIMITS } from '../../models/limits.js';
 import * as observations from '../../models/observations.js';
-import { pauseStop, restartCount, setStopTimer, startStop } from '../../models/stopLifecycle.js';
+import {
+  pauseStop,
+  restartCount,
+  setStopDuration,
+  setStopTimer,
+  startStop,
+} from '../../models/stopLifecycle.js';
 import { applyFix, setStopPosition, setStopStation } from '../../models/stopPosition.js';
 import { runTimer } from '../../models/timer.js';
 import { parseUserInput, UserFacingError } from '../../models/UserFacingError.js';
@@ -51,10 +57,10 @@ export function createEntryActions({ editSurvey, getStop, getStops, saveStop }) 
   return {
     updateObservation,
 
-    addObservation: (stopRef, { id = createUuid(), species, detection = 'heard' }) =>
+    addObservation: (stopRef, { id = createUuid(), species, detection = 'heard', wasMissed }) =>
       updateStop(stopRef, (stop, protocol, now) => {
         requireSurveyCapacity(stop.surveyId);
-        return observations.addObservation(stop, protocol, { id, species, detection, now });
+        return observations.addObservation(stop, protocol, { id, species, detection, now, wasMissed });
       }),
 
     setObservationPosition: (stopRef, observationId, position) =>
@@ -81,6 +87,8 @@ export function createEntryActions({ editSurvey, getStop, getStops, saveStop }) 
     pauseTimer: (stopRef) => updateStop(stopRef, (stop, _protocol, now) => pauseStop(stop, now)),
 
     restartCount: (stopRef) => updateStop(stopRef, restartCount),
+
+    setStopDuration: (stopRef, minutes) => updateStop(stopRef, (stop) => setStopDuration(stop, minutes)),
 
     applyFix: (stopRef, fix) =>
       updateStop(stopRef, (stop, protocol, now) => applyFix(stop, protocol, fix, now)),

@@ -70,6 +70,7 @@ test('a draft can be corrected, exported and submitted after leaving the project
   await app.pressButtons('Next stop', 'Start count');
   await app.finishSurvey();
   await expect(app.getByTestId('review-stop')).toContainText(['3 birds, 3 species', 'Nothing detected']);
+  await expect(app.getText('Ended early with nothing detected: Beaver Pond.')).toBeVisible();
   await app.pressButtons('More', 'Edit date, time and observers');
   await app.fillFields({ Observers: 3 });
   await app.pressButtons('Save');
@@ -153,7 +154,7 @@ test('a protocol update is offered, survives a failure and leaves the running su
   await app.pressButtons('Back');
   await app.openProject(projectId);
   await expect(app.getText('Version 2')).toBeVisible();
-  await app.pressButtons('Start survey');
+  await app.pressButtons('Start survey', 'Start another');
   await expect(
     app.getText('This route has 4 active stations, but a survey can have up to 2 stops.'),
   ).toBeVisible();

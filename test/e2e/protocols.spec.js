@@ -38,7 +38,15 @@ test('an owl route across midnight with a skipped stop reaches the server', asyn
   await app.count.tapSpecies('GHOW');
   await app.pressButtons('More', /^Review checklist/, /^Edit Barred Owl/, 'Species: Barred Owl');
   await app.fillFields({ 'Search species': 'saw' });
-  await app.pressButtons(/^Northern Saw-whet Owl/, 'Save', 'Back to the count');
+  await app.pressButtons(
+    /^Northern Saw-whet Owl/,
+    'Save',
+    'Change Pine Road 1',
+    'Add a missed entry',
+    /^Boreal Owl/,
+  );
+  await app.selectOption('First detected', 'First listening');
+  await app.pressButtons('Save', 'Back to the count');
   await app.advanceClock(360);
   await app.finishSurvey();
   await app.pressButtons(/^Weather at the end/);
@@ -65,6 +73,7 @@ test('an owl route across midnight with a skipped stop reaches the server', asyn
           },
           observations: [
             { speciesCode: 'NSWO', count: 1, phaseId: 'silent', repeatPhaseIds: ['listening-1'] },
+            { speciesCode: 'BOOW', minuteOfCount: 3, phaseId: 'listening-1', late: false },
           ],
         },
         { stationName: 'Pine Road 2', skipped: true, skipReason: 'Road flooded', observations: [] },
@@ -92,7 +101,13 @@ test('an atlas checklist records breeding evidence and effort, and restores on a
   await app.count.tapSpecies('SOSP');
   await app.pressButtons('End stop', 'Type coordinates');
   await app.fillFields({ Latitude: '45.4', Longitude: '-76.2' });
-  await app.pressButtons('Save', 'End stop', /^Effort/);
+  await app.pressButtons('Save');
+  await app.advanceClock(86400);
+  await app.pressButtons('End stop');
+  await expect(app.getText('long after your last entry')).toBeVisible();
+  await app.pressButtons('Change Stop 1', 'Correct the duration');
+  await app.fillFields({ Minutes: 95 });
+  await app.pressButtons('Save', /^Effort/);
   await app.getControl('Travelling', 'radio').click();
   await app.fillFields({ 'Distance travelled (km)': '2,4' });
   await app.pressButtons('Save');
@@ -104,6 +119,7 @@ test('an atlas checklist records breeding evidence and effort, and restores on a
   expect(survey).toMatchObject({ effortType: 'traveling', travelDistanceM: 2400, completeChecklist: true });
   expect(survey.stops).toMatchObject([
     {
+      effortSeconds: 5700,
       lat: 45.4,
       accuracyM: -1,
       observations: [{ breedingCode: 'CF' }, { breedingCode: 'S' }, { minuteOfCount: 91, late: false }],

@@ -1,6 +1,5 @@
 // The exports of functions/index.js in the Functions emulator, called through the client SDK as the app calls them.
 import { randomUUID } from 'node:crypto';
-import { waitUntil } from '../support/waitUntil.js';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
@@ -23,6 +22,7 @@ import { REFUSAL_MESSAGE } from '../../dev/servers/provider/checklistRoutes.js';
 import { PROVIDER_NAME } from '../../dev/servers/provider/functionsConfiguration.js';
 import { surveyDocumentSchema } from '../../models/surveySchema.js';
 import { buildUploadPayload } from '../support/builders.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { createProviderControl, RETURN_URL, submitSignInForm } from './support/providerClient.js';
 
 const PASSWORD = 'test-password';
