@@ -11,6 +11,14 @@ const UNTIMED_FIRST_FIX_MINUTES = 15;
 
 export const isRecentFix = (fix, now) => Boolean(fix) && now - fix.timestamp <= MAX_FIX_AGE_MS;
 
+/** Returns the nearest of `stations` if an accurate `fix` is at it. */
+export function findStationAtFix(stations, fix) {
+  if (!fix || getUncertaintyM(fix) > ACCURACY_WARNING_M) return undefined;
+  return stations
+    .filter((station) => getDistanceM(station, fix) <= STATION_TOLERANCE_M)
+    .sort((left, right) => getDistanceM(left, fix) - getDistanceM(right, fix))[0];
+}
+
 const getUncertaintyM = ({ accuracyM }) => (accuracyM > 0 ? accuracyM : Infinity);
 
 /** Pins keep their distance and bearing, because that is what the observer estimated. */

@@ -1,3 +1,4 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { getCurrentStop } from '../../models/stopLifecycle.js';
@@ -126,7 +127,9 @@ export function ControlPanel({ ports }) {
         <button onClick={moveToCurrentStation}>Move to the current station</button>
       </fieldset>
       <fieldset>
-        <legend>Clock ({Math.round(clockOffsetMs / 6000) / 10} min ahead)</legend>
+        <legend>
+          Clock ({clockOffsetMs === 0 ? 'real time' : `${formatDistanceStrict(0, clockOffsetMs)} ahead`})
+        </legend>
         {Object.entries({ ...CLOCK_STEPS, Reset: -clockOffsetMs }).map(([label, stepMs]) => (
           <button key={label} onClick={() => simulation.setState({ clockOffsetMs: clockOffsetMs + stepMs })}>
             {label}

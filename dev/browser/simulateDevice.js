@@ -83,7 +83,20 @@ function simulateLocation(location, clock) {
           onFix({ lat, lng, accuracyM, timestamp: clock.now() });
       }),
   };
-  return getState().locationAccess === 'browser' ? location : simulatedLocation;
+
+  /** A phone reports its position every second; a browser reports only changes. */
+  async function watchBrowserPosition(onFix) {
+    let fix;
+    const subscriptions = [
+      await location.watchPosition((browserFix) => (fix = browserFix)),
+      await startSensor(() => fix && onFix({ ...fix, timestamp: clock.now() })),
+    ];
+    return { remove: () => subscriptions.forEach((subscription) => subscription.remove()) };
+  }
+
+  return getState().locationAccess === 'browser'
+    ? { ...location, watchPosition: watchBrowserPosition }
+    : simulatedLocation;
 }
 
 function simulateStorage(asyncStorage) {

@@ -25,12 +25,12 @@ function useAcceptsTouches(state) {
 export function CountControls() {
   const styles = useStyles();
   const { surveys } = useStores();
-  const { protocol, stopRef } = useCount();
+  const { protocol, stopRef, route } = useCount();
   const state = useCurrentStop(getStopState);
   const acceptsTouches = useAcceptsTouches(state);
   const canSkip = useCurrentStop((stop) => state === 'waiting' && protocol.multiStop && canSkipStop(stop));
   const { hasNextStop } = useRouteProgress();
-  const { endStop, startNextStop, finishSurvey, skipStop, showReview } = useRouteActions();
+  const { endStop, startNextStop, finishSurvey, skipStop, showReview, chooseStation } = useRouteActions();
 
   const startTimer = () => surveys.startTimer(stopRef);
   const end = { label: 'End stop', variant: protocol.multiStop ? 'secondary' : 'primary', onPress: endStop };
@@ -48,12 +48,13 @@ export function CountControls() {
     ended: closedControls,
     skipped: closedControls,
   };
-  const next = {
-    ...(hasNextStop
-      ? { label: 'Next stop', onPress: startNextStop }
-      : { label: 'Finish', onPress: finishSurvey }),
-    ...(state === 'waiting' ? { disabled: true } : { variant: 'primary' }),
-  };
+  const advance = hasNextStop
+    ? { label: 'Next stop', onPress: startNextStop }
+    : { label: 'Finish', onPress: finishSurvey };
+  const next =
+    state === 'waiting'
+      ? { label: 'Choose station', disabled: !route, onPress: chooseStation }
+      : { ...advance, variant: 'primary' };
   return (
     <Row style={[styles.controls, !acceptsTouches && styles.inert]}>
       {[...controlsByState[state], ...(protocol.multiStop ? [next] : [])].map((control, index) => (

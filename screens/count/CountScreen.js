@@ -1,8 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState.js';
-import { useConfirmation } from '../../components/overlays/Dialog.js';
 import { Screen, ScrollScreen } from '../../components/Screen.js';
+import { useLeaveGuard } from '../../components/useLeaveGuard.js';
 import { useSensor } from '../../components/useSensor.js';
 import { getCurrentStop, getStopState, isOpen } from '../../models/stopLifecycle.js';
 import { isEditable } from '../../models/uploadQueue.js';
@@ -11,6 +10,13 @@ import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { useStop, useSurvey } from '../../stores/surveyHooks.js';
 import { StopCount } from './StopCount.js';
 
+const LEAVE_QUESTION = {
+  title: 'Leave the count?',
+  message: 'The timer keeps running and your entries are kept. You can resume from Projects.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Keep counting',
+};
+
 function useIsHistoryLoaded(projectId) {
   const { surveys } = useStores();
   const [isLoaded, setIsLoaded] = useState(false);
@@ -18,19 +24,6 @@ function useIsHistoryLoaded(projectId) {
     surveys.loadSpeciesHistory(projectId).then(() => setIsLoaded(true));
   }, [surveys, projectId]);
   return isLoaded;
-}
-
-function useLeaveGuard(navigation, isRunning) {
-  const confirmAction = useConfirmation();
-  usePreventRemove(isRunning, async ({ data: { action } }) => {
-    const question = {
-      title: 'Leave the count?',
-      message: 'The timer keeps running and your entries are kept. You can resume from Projects.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Keep counting',
-    };
-    if (action.type === 'POP_TO' || (await confirmAction(question))) navigation.dispatch(action);
-  });
 }
 
 function SurveyCount({ survey, navigation }) {
@@ -47,7 +40,7 @@ function SurveyCount({ survey, navigation }) {
   const isHistoryLoaded = useIsHistoryLoaded(survey.projectId);
   useSensor('fix');
   useSensor('heading', stop?.isOpen === true);
-  useLeaveGuard(navigation, stop?.state === 'running');
+  useLeaveGuard(stop?.state === 'running', LEAVE_QUESTION);
 
   if (download === null || !stop) {
     return (

@@ -159,5 +159,5 @@ export function LastEntryBar({ isNarrow }) {
 const styles = StyleSheet.create({
   bar: { height: STRIP_HEIGHT, paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
   name: { flex: 1, paddingLeft: SPACING.xs },
-  chip: { flexShrink: 1, maxWidth: 76, paddingHorizontal: 2 },
+  chip: { flexShrink: 1, maxWidth: 84, paddingHorizontal: 2 },
 });

@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { getDistanceM, hasPosition } from '../../models/geodesy.js';
 import { formatDistance } from '../../models/labels.js';
+import { getActiveStations } from '../../models/stations.js';
 import { isOpen } from '../../models/stopLifecycle.js';
-import { ACCURACY_WARNING_M, STATION_TOLERANCE_M } from '../../models/stopPosition.js';
+import { ACCURACY_WARNING_M, findStationAtFix, STATION_TOLERANCE_M } from '../../models/stopPosition.js';
 import { isCounted } from '../../models/surveyTotals.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { useElapsedSeconds } from '../../stores/surveyHooks.js';
@@ -19,10 +20,13 @@ const ACCESS_MESSAGES = {
   coarse: 'Precise location is off.',
 };
 
-/** Explains where the stop's position comes from whenever it is not a good GPS fix. It never blocks the count. */
+/**
+ * Explains where the stop's position comes from whenever it is not a good GPS fix, and offers the station at
+ * which the observer has arrived out of order. It never blocks the count.
+ */
 export function PositionNotice() {
   const { surveys } = useStores();
-  const { stopRef } = useCount();
+  const { stopRef, route } = useCount();
   const stop = useCurrentStop((current) => current);
   const access = useStoreState('location', (state) => state.access);
   const fix = useStoreState('location', (state) => state.fix);
@@ -43,6 +47,12 @@ export function PositionNotice() {
       { label: 'Tap the map', onPress: startPlacingStop },
     ];
     if (!hasPosition(stop)) actions.reverse();
+    // An observer who has used a station's position once is not asked again at each station.
+    const previousStop = surveys
+      .getStops(stop.surveyId)
+      .findLast((other) => other.order < stop.order && isCounted(other));
+    if (ACCESS_MESSAGES[access] && hasPosition(stop) && previousStop?.positionSource === 'station')
+      return null;
     if (ACCESS_MESSAGES[access])
       return { message: `${ACCESS_MESSAGES[access]} Choose this stop's position.`, actions };
     if (!fix)
@@ -65,11 +75,19 @@ export function PositionNotice() {
       );
     }
     const distanceM = getDistanceM(stop, fix);
-    const message = `You are ${formatDistance(distanceM)} from the station, so its position is used.`;
+    const message = `You are ${formatDistance(distanceM)} from ${stop.stationName}. Recording at the station.`;
     return distanceM > STATION_TOLERANCE_M && { message, actions: [fixAction] };
   }
 
-  const notice = isOpen(stop) && isCounted(stop) && getNotice();
+  function getArrivalNotice() {
+    const station = findStationAtFix(getActiveStations(route), fix);
+    if (!station || surveys.getStops(stop.surveyId).some(({ stationId }) => stationId === station.id))
+      return null;
+    const actions = [{ label: 'Count here', onPress: () => surveys.goToStation(stop.surveyId, station) }];
+    return { tone: 'link', message: `You are at ${station.name}.`, actions };
+  }
+
+  const notice = isOpen(stop) && (isCounted(stop) ? getNotice() : getArrivalNotice());
   return notice ? <Banner tone="warning" style={styles.notice} {...notice} /> : null;
 }
 

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { AppText, Caption } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { DISCARD_QUESTION } from '../../components/forms/FormSheet.js';
 import { getFormValues, ProjectFields } from '../../components/forms/ProjectFields.js';
 import { Select } from '../../components/forms/Select.js';
 import { StartFields } from '../../components/forms/StartFields.js';
@@ -13,24 +14,23 @@ import { RadioRow } from '../../components/ListRow.js';
 import { useSpeciesIndex } from '../../components/observations/SpeciesResults.js';
 import { PageList, Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
+import { useLeaveGuard } from '../../components/useLeaveGuard.js';
 import { useSensor } from '../../components/useSensor.js';
 import { getWeatherFields } from '../../models/fieldDefinitions.js';
 import { createSetupFormSchema, dateInputSchema, getLocalStart } from '../../models/formSchemas.js';
-import { formatDistanceAndBearing, formatQuantity, formatSeason } from '../../models/labels.js';
+import { formatDistanceAndBearing, formatQuantity } from '../../models/labels.js';
+import { getDateWarning } from '../../models/reviewWarnings.js';
 import { getActiveStations } from '../../models/stations.js';
+import { findStationAtFix } from '../../models/stopPosition.js';
 import { useLastSetup } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
 import { withDownload } from '../projects/withDownload.js';
 
-function SeasonWarning({ form, project }) {
+function DateWarning({ form, project }) {
+  const { clock } = useStores().device;
   const { data: date } = dateInputSchema.safeParse(useWatch({ control: form.control, name: 'date' }));
-  if (!date || (date >= project.seasonStart && date <= project.seasonEnd)) return null;
-  return (
-    <Banner
-      tone="warning"
-      message={`This date is outside the season (${formatSeason(project)}). You can still survey.`}
-    />
-  );
+  const message = date && getDateWarning(date, getLocalStart(clock.now()).date, project);
+  return message && <Banner tone="warning" message={message} />;
 }
 
 function StationChoice({ station, number, ...rowProps }) {
@@ -62,7 +62,9 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
     ...getLocalStart(device.clock.now()),
   }));
   const stations = getActiveStations(routes.find(({ id }) => id === routeId));
-  const firstStationId = (stations.find(({ id }) => id === chosenStationId) ?? stations[0])?.id;
+  const nearbyStation = useStoreState('location', ({ fix }) => findStationAtFix(stations, fix));
+  const firstStationId = (stations.find(({ id }) => id === chosenStationId) ?? nearbyStation ?? stations[0])
+    ?.id;
   const weatherFields = getWeatherFields(project);
 
   // These take time, and the count needs them from its first second.
@@ -99,6 +101,8 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
     },
   });
 
+  useLeaveGuard(form.isDirty, DISCARD_QUESTION);
+
   const routeOptions = [
     ...routes.map(({ id, name }) => ({ value: id, label: name })),
     { value: null, label: 'No route: count where I am' },
@@ -107,7 +111,7 @@ export const SurveySetupScreen = withDownload(function SurveySetup({
     <Stack>
       <AppText variant="heading">{project.name}</AppText>
       <StartFields form={form} />
-      <SeasonWarning form={form} project={project} />
+      <DateWarning form={form} project={project} />
       <ProjectFields form={form} name="weather" fields={weatherFields} />
       <Select
         label="Route"

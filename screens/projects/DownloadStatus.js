@@ -37,12 +37,13 @@ export function DownloadStatus({ projectId, style }) {
 export function DownloadButton({ project, ...buttonProps }) {
   const { projects } = useStores();
   const membership = useMembership(project.id);
-  const isDownloading = useDownloadState(project.id) === 'downloading';
+  const downloadState = useDownloadState(project.id);
+  const updateLabel = downloadState === 'ready' ? 'Check for updates' : 'Update';
   const action = membership
     ? {
-        label: membership.downloadedVersion ? 'Update' : 'Download',
+        label: membership.downloadedVersion ? updateLabel : 'Download',
         onPress: () => projects.downloadProject(project.id),
       }
     : { label: 'Join', onPress: () => projects.joinProject(project) };
-  return <Button busy={isDownloading} {...action} {...buttonProps} />;
+  return <Button busy={downloadState === 'downloading'} {...action} {...buttonProps} />;
 }

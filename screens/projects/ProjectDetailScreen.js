@@ -15,6 +15,7 @@ import {
 } from '../../models/labels.js';
 import { useDownload, useMembership, useRoutes } from '../../stores/projectHooks.js';
 import { useStores } from '../../stores/StoresContext.js';
+import { useSurveysInProgress } from '../../stores/surveyHooks.js';
 import { getSurveyType } from '../../surveyTypes/registry.js';
 import { DownloadButton, DownloadStatus } from './DownloadStatus.js';
 import { ResumeBanners } from './ResumeBanners.js';
@@ -29,7 +30,7 @@ const getProtocolFacts = (project) => [
   [
     'Distance bands',
     getBandOptions(project.distanceBands)
-      .map((band) => band.label)
+      .map((band) => band.label.replaceAll(' ', '\u00a0'))
       .join(', '),
   ],
   ['Species list', formatQuantity(project.speciesCount, 'species', 'species')],
@@ -45,6 +46,7 @@ export function ProjectDetailScreen({ route, navigation }) {
   // The downloaded version is the one that a new survey follows.
   const project = download?.project ?? membership?.project ?? route.params.project;
   const surveyType = getSurveyType(project);
+  const hasSurveyInProgress = useSurveysInProgress().some((survey) => survey.projectId === projectId);
   const hasDownload = Boolean(membership?.downloadedVersion);
 
   async function leaveProject() {
@@ -63,7 +65,17 @@ export function ProjectDetailScreen({ route, navigation }) {
     }
   }
 
-  const startSurvey = () => navigation.navigate('SurveySetup', { projectId, surveyType: project.surveyType });
+  async function startSurvey() {
+    const question = {
+      title: 'A survey is already in progress',
+      message: 'It stays as it is, and you can resume it from Projects.',
+      confirmLabel: 'Start another',
+    };
+    if (!hasSurveyInProgress || (await confirmAction(question))) {
+      navigation.navigate('SurveySetup', { projectId, surveyType: project.surveyType });
+    }
+  }
+
   const footer = hasDownload ? (
     <Button variant="primary" label="Start survey" onPress={startSurvey} />
   ) : (

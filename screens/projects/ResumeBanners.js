@@ -11,7 +11,7 @@ export function ResumeBanners({ projectId }) {
       <Banner
         key={survey.id}
         icon="timer-outline"
-        message={`Count in progress: ${joinLabels(survey.routeName ?? survey.protocol.name, formatSurveyStart(survey))}`}
+        message={`Survey in progress: ${joinLabels(survey.routeName ?? survey.protocol.name, formatSurveyStart(survey))}`}
         actions={[{ label: 'Resume', onPress: () => navigation.navigate('Count', { surveyId: survey.id }) }]}
       />
     ));

@@ -29,6 +29,6 @@ export function PhaseInstruction({ stopRef, protocol }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 42, paddingHorizontal: SPACING.sm },
+  row: { minHeight: 28, paddingHorizontal: SPACING.sm },
   instruction: { flex: 1 },
 });

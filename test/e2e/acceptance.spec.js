@@ -235,15 +235,16 @@ test.describe('with a downloaded project', () => {
     await app.startSurvey();
     await expect(app.getText("Location access is off. Choose this stop's position.")).toBeVisible();
     await expect(app.getByTestId('observer')).toHaveCount(0);
-    await app.pressButtons('Use station', 'Next stop', 'Start count', 'Tap the map');
+    await app.pressButtons('Tap the map');
     await app.count.tapMap(40);
+    await app.pressButtons('Next stop', 'Start count', 'Use station');
     await expect(app.getText("Choose this stop's position.")).toHaveCount(0);
     await app.finishSurvey();
     await app.submitChecklist();
     await expect(app.checklistCard).toContainText('Synced');
     expect((await readServerSurveys(app.userId))[0].stops).toMatchObject([
-      { accuracyM: -1, positionSource: 'station', lat: 45.39, lng: -76.18 },
-      { accuracyM: -1, positionSource: 'map' },
+      { accuracyM: -1, positionSource: 'map', lng: expect.closeTo(-76.1795, 4) },
+      { accuracyM: -1, positionSource: 'station' },
     ]);
   });
 

@@ -184,7 +184,7 @@ test('the timer pauses, survives a restart and flags late entries', async ({ app
   expect([onTime.minuteOfCount, onTime.late, late.minuteOfCount, late.late]).toEqual([4, undefined, 6, true]);
 
   await app.pressButtons('Back', 'Keep counting', 'Back', 'Leave');
-  await expect(app.getText('Count in progress')).toBeVisible();
+  await expect(app.getText('Survey in progress')).toBeVisible();
 });
 
 test('weak, distant, missing and approximate GPS are explained and never block', async ({ app }) => {
@@ -213,6 +213,19 @@ test('weak, distant, missing and approximate GPS are explained and never block',
     { stationName: 'Cedar Swamp', positionSource: 'station', accuracyM: -1 },
     { stationName: null, positionSource: 'gps', accuracyM: 6 },
   ]);
+});
+
+test('arriving at another station offers to count there', async ({ app }) => {
+  const [{ stations }] = await app.readStoredRecords('downloads');
+  const { lat, lng } = stations.find(({ name }) => name === 'Cedar Swamp');
+  await app.pressButtons('Next stop');
+  await app.setConditions({ lat, lng });
+  await app.pressButtons('Count here');
+  await expect(app.getControl('Cedar Swamp', 'heading')).toBeVisible();
+  await app.pressButtons('Choose station', /^Boardwalk/);
+  await expect
+    .poll(() => app.readStoredRecords('stops'))
+    .toMatchObject([{ stationName: 'Trailhead' }, { stationName: 'Boardwalk' }]);
 });
 
 test('a failed write shows "Not saved", blocks Submit and is retried', async ({ app }) => {

@@ -1,0 +1,14 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useConfirmation } from './overlays/Dialog.js';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** While `isActive`, asks `question` before the user goes back from the screen. */
+export function useLeaveGuard(isActive, question) {
+  const navigation = useNavigation();
+  const confirmAction = useConfirmation();
+  usePreventRemove(isActive, async ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type) || (await confirmAction(question)))
+      navigation.dispatch(action);
+  });
+}
