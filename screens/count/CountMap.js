@@ -7,7 +7,13 @@ import { formatDistanceAndBearing } from '../../models/labels.js';
 import { getStopState } from '../../models/stopLifecycle.js';
 import { useNearbyPositions } from '../../stores/projectHooks.js';
 import { useStores, useStoreState } from '../../stores/StoresContext.js';
-import { useActiveObservation, useCount, useCurrentStop, useViewState } from './CountContext.js';
+import {
+  findObservation,
+  useActiveObservation,
+  useCount,
+  useCurrentStop,
+  useViewState,
+} from './CountContext.js';
 import { MIN_MAP_HEIGHT } from './countLayout.js';
 import { QuickChoices } from './QuickChoices.js';
 import { useEntryActions } from './useEntryActions.js';

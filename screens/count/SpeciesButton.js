@@ -33,7 +33,10 @@ function createGesture(species, { onPress, onLongPress, onDrag, onDrop }, disabl
   return Gesture.Race(...gestures.map((gesture) => gesture.runOnJS(true).enabled(!disabled)));
 }
 
-/** A press by screen reader or keyboard has neither touches nor a click count. */
+/** In a browser the tap gesture also handles these keys, so they must not cause a click as well. */
+const preventKeyboardClick = (event) => ['Enter', ' '].includes(event.key) && event.preventDefault();
+
+/** A press by screen reader has neither touches nor a click count. */
 const isPointerPress = (event) =>
   event?.nativeEvent.changedTouches?.length > 0 || event?.nativeEvent.detail > 0;
 
@@ -59,6 +62,7 @@ export const SpeciesButton = memo(function SpeciesButton({
           aria-label={`${species.commonName}, ${total} at this stop`}
           disabled={disabled}
           onPress={() => handlers.onPress(species)}
+          onKeyDown={preventKeyboardClick}
           shouldIgnorePress={isPointerPress}
           style={[styles.button, isRecent && styles.recent, total > 0 && styles.recorded]}
         >
