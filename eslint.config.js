@@ -34,6 +34,8 @@ export default [
   ...expoConfig,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    // The exports of dependencies differ by platform.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
@@ -42,6 +44,7 @@ export default [
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // The resolver of eslint-plugin-import does not read `exports` maps, so it checks relative paths only.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/named': 'error',
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-named-as-default-member': 'off',
     },

@@ -18,7 +18,7 @@ function setObservations(stop, observations, addedSpecies) {
 }
 
 /** Recomputes `distanceM`, and `distanceBand` unless the observer chose it, from the pin. */
-function measureObservation(observation, stop, protocol) {
+export function measureObservation(observation, stop, protocol) {
   const distanceM = hasPosition(observation) ? getDistanceM(stop, observation) : null;
   const distanceBand = observation.manualBand
     ? observation.distanceBand

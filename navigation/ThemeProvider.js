@@ -12,7 +12,10 @@ import { LARGE_TEXT_SCALE } from '../theme/tokens.js';
 /** Provides `settings.surveyTheme` while a survey sets one, and otherwise `settings.theme`. */
 export function ThemeProvider({ children }) {
   const { settings } = useStores();
-  const settingName = useStoreState('settings', (state) => (state.surveyTheme ? 'surveyTheme' : 'theme'));
+  const isSignedIn = useStoreState('account', (state) => state.user !== null);
+  const settingName = useStoreState('settings', (state) =>
+    isSignedIn && state.surveyTheme ? 'surveyTheme' : 'theme',
+  );
   const themeId = useStoreState('settings', (state) => state[settingName]);
   const largeText = useStoreState('settings', (state) => state.largeText);
   const systemThemeId = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -20,6 +20,8 @@ export function Input({ invalid, style, onFocus, onBlur, ...inputProps }) {
       aria-invalid={invalid}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.mutedText}
+      // iOS makes the selection translucent by itself; Android does not.
+      selectionColor={Platform.OS === 'ios' ? colors.link : colors.border}
       cursorColor={colors.link}
       selectionHandleColor={colors.link}
       onFocus={createFocusHandler(true, onFocus)}

@@ -11,6 +11,11 @@
   min-width: 0;
   overflow: hidden;
 }
+/* Stands in for the `selectionColor` of a native text input. */
+.phone ::selection {
+  color: currentcolor;
+  background: rgb(128 64 64 / 35%);
+}
 .controls {
   font:
     14px/1.4 system-ui,

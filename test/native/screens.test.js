@@ -39,7 +39,7 @@ test('a Windows-1252 station file is imported through the file system', async ()
 
 test('setup, count, entry sheet, review and export work with the production services', async () => {
   const { surveys } = await renderApp();
-  await pressControls('Test project', 'Start survey');
+  await pressControls('Test project', 'Start survey', 'Start another');
   if (Platform.OS === 'ios') await pressControls('Wind (Beaufort): Not recorded');
   fireEvent(screen.getByLabelText('Wind (Beaufort)'), 'valueChange', '3');
   await pressControls('Start');

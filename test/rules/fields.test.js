@@ -67,6 +67,7 @@ test.each([
   ['station', 'lat', 90.1],
   ['station', 'lng', NaN],
   ['station', 'order', 1.5],
+  ['station', 'reorderedAt', 'yesterday'],
   ['station', 'routeId', 'a/b'],
   ['station', 'usedInSubmitted', 'yes'],
   ['survey', 'status', 'draft'],

@@ -8,7 +8,10 @@ import { firestore, ports } from '../../support/backend.js';
 
 test("the phone shows the portal's correction and retraction after a refresh", async () => {
   const projectId = createUuid();
-  await publishDirectory(firestore, 'dev/projects/valley-point-counts', { id: projectId });
+  await publishDirectory(firestore, 'dev/projects/valley-point-counts', {
+    id: projectId,
+    name: 'Correction test',
+  });
   const device = createNodeDevice();
   const app = await launchApp(device, ports);
   await app.account.createAccount(createCredentials());
