@@ -1,5 +1,6 @@
 // Schemas that turn typed text into validated values, with messages in the participant's words.
 import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 import { createFieldValuesSchema, getWeatherFields } from './fieldDefinitions.js';
 import { parseDecimal } from './parseDecimal.js';
@@ -42,8 +43,12 @@ export const coordinatesFormSchema = z
 
 export const stationFormSchema = coordinatesFormSchema.safeExtend({ name: nameSchema });
 
-/** Accepts year, month and day with any separator. Day-first and month-first dates are ambiguous. */
+/** Accepts year, month and day with any separator, or a month's name. 03/06/2027 is ambiguous. */
 function normalizeDate(text) {
+  const namedDate = ['d MMMM yyyy', 'MMMM d, yyyy']
+    .map((pattern) => parse(text, pattern, 0))
+    .find((date) => date.getFullYear() >= 1000);
+  if (namedDate) return format(namedDate, 'yyyy-MM-dd');
   const match = /^(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   return match ? match.slice(1).map(padNumber).join('-') : text;
 }

@@ -3,24 +3,23 @@ import path from 'node:path';
 import { z } from 'zod';
 import { getHeaderKey, readCsvTable } from '../../formats/csvReader.js';
 import { parseTextFile } from '../../formats/textFile.js';
-import { parseDecimal } from '../../models/parseDecimal.js';
-import { defaultToNull, localDateSchema, nameSchema } from '../../models/primitiveSchemas.js';
+import { createNumberInputSchema, dateInputSchema } from '../../models/formSchemas.js';
+import { defaultToNull, nameSchema } from '../../models/primitiveSchemas.js';
 import { observationSchema } from '../../models/surveySchema.js';
+import { PrerequisiteError } from '../environment/prerequisites.js';
 
 const REQUIRED_FIELDS = ['date', 'route', 'station', 'stopOrder', 'speciesCode'];
 
-const createNumberCellSchema = (schema) => z.string().transform(parseDecimal).pipe(schema);
-
 const rowSchema = z.object({
-  date: localDateSchema,
+  date: dateInputSchema,
   route: defaultToNull(nameSchema),
   station: nameSchema,
-  stopOrder: createNumberCellSchema(z.int().min(0)),
+  stopOrder: createNumberInputSchema(z.int().min(0)),
   speciesCode: defaultToNull(observationSchema.shape.speciesCode),
-  count: defaultToNull(createNumberCellSchema(observationSchema.shape.count)),
-  detection: defaultToNull(observationSchema.shape.detection),
-  distanceM: defaultToNull(createNumberCellSchema(z.number().min(0))),
-  minuteOfCount: defaultToNull(createNumberCellSchema(observationSchema.shape.minuteOfCount)),
+  count: defaultToNull(createNumberInputSchema(observationSchema.shape.count)),
+  detection: defaultToNull(z.string().toLowerCase().pipe(observationSchema.shape.detection)),
+  distanceM: defaultToNull(createNumberInputSchema(z.number().min(0))),
+  minuteOfCount: defaultToNull(createNumberInputSchema(observationSchema.shape.minuteOfCount)),
 });
 
 const COLUMNS = Object.fromEntries(
@@ -31,7 +30,7 @@ const COLUMNS = Object.fromEntries(
 );
 
 const createFileError = (filePath, { row, message }) =>
-  new Error(`${filePath}${row ? `, row ${row}` : ''}: ${message}`);
+  new PrerequisiteError(`${filePath}${row ? `, row ${row}` : ''}: ${message}`);
 
 function parseRow(filePath, { row, values }) {
   const result = rowSchema.safeParse(Object.fromEntries(Object.entries(values).filter(([, text]) => text)));
@@ -44,12 +43,12 @@ function parseRow(filePath, { row, values }) {
 function groupSurveys(rows) {
   const surveysByKey = new Map();
   for (const { date, route, station, stopOrder, ...detection } of rows) {
-    const surveyKey = JSON.stringify([date, route]);
+    const surveyKey = JSON.stringify([date, route]).toLowerCase();
     if (!surveysByKey.has(surveyKey)) {
       surveysByKey.set(surveyKey, { date, routeName: route, stopsByKey: new Map() });
     }
     const { stopsByKey } = surveysByKey.get(surveyKey);
-    const stopKey = JSON.stringify([station, stopOrder]);
+    const stopKey = JSON.stringify([station, stopOrder]).toLowerCase();
     if (!stopsByKey.has(stopKey))
       stopsByKey.set(stopKey, { stopOrder, stationName: station, detections: [] });
     if (detection.speciesCode !== null) stopsByKey.get(stopKey).detections.push(detection);

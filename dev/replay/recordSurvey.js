@@ -10,7 +10,7 @@ const TRAVEL_MS = 5 * MINUTE_MS;
 const BEARING_STEP = 137.5;
 
 function requireItem(items, key, value) {
-  const item = items.find((candidate) => candidate[key] === value);
+  const item = items.find((candidate) => candidate[key].toLowerCase() === value.toLowerCase());
   if (!item)
     throw new PrerequisiteError(
       `detections.csv refers to ${key} "${value}", which the project does not have.`,
@@ -53,7 +53,8 @@ export async function recordSurvey(
     projectId,
     projects.getMembership(projectId).downloadedVersion,
   );
-  const route = requireItem(await stations.loadRoutes(projectId), 'name', routeName);
+  const routes = await stations.loadRoutes(projectId);
+  const route = routeName === null ? routes[0] : requireItem(routes, 'name', routeName);
   const [firstStation, ...laterStations] = stops.map((stop) =>
     requireItem(route.stations, 'name', stop.stationName),
   );
