@@ -3,20 +3,12 @@ import { TOUCH_TARGET } from '../theme/tokens.js';
 import { reportErrors } from './toasts.js';
 
 /** The base of every control: a full-size target with pressed feedback. A handler's error becomes a toast. */
-export function Touchable({
-  role = 'button',
-  onPress,
-  onLongPress,
-  shouldIgnorePress,
-  disabled,
-  style,
-  ...pressableProps
-}) {
+export function Touchable({ role = 'button', onPress, onLongPress, disabled, style, ...pressableProps }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={(event) => shouldIgnorePress?.(event) || reportErrors(onPress)}
+      onPress={() => reportErrors(onPress)}
       onLongPress={onLongPress && (() => reportErrors(onLongPress))}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

@@ -82,5 +82,6 @@ export function SpeciesGrid({
 const styles = StyleSheet.create({
   grid: { gap: GRID_GAP, paddingHorizontal: SPACING.xs, paddingBottom: GRID_GAP },
   row: { flexDirection: 'row', gap: GRID_GAP },
-  emptyCell: { flex: 1 },
+  // The padding equals a button's padding and border, so that columns have the same width in every row.
+  emptyCell: { flex: 1, paddingHorizontal: SPACING.xs },
 });

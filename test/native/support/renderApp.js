@@ -32,16 +32,13 @@ export async function advanceTime(durationMs = 0) {
   }
 }
 
+/** Activates each control by its label or text, as a screen reader does. */
 export async function pressControls(...names) {
   for (const name of names) {
+    const control = screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1);
     await act(
       async () =>
-        void fireEvent.press(
-          (screen.queryAllByLabelText(name).length > 0
-            ? screen.getAllByLabelText(name)
-            : screen.getAllByText(name)
-          ).at(-1),
-        ),
+        void fireEvent(control, control.props.onAccessibilityAction ? 'accessibilityAction' : 'press'),
     );
     await advanceTime();
   }
