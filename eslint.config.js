@@ -37,6 +37,7 @@ export default [
     // The exports of dependencies differ by platform.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }],

@@ -8,7 +8,8 @@ export function useLeaveGuard(isActive, question) {
   const navigation = useNavigation();
   const confirmAction = useConfirmation();
   usePreventRemove(isActive, async ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type) || (await confirmAction(question)))
+    if (!BACK_ACTION_TYPES.includes(action.type) || (await confirmAction(question))) {
       navigation.dispatch(action);
+    }
   });
 }

@@ -59,8 +59,9 @@ export function parseCoordinate(text, axis, header = '') {
     };
   }
   if (schema.safeParse(value).success) return { value };
-  if (Number.isNaN(value))
+  if (Number.isNaN(value)) {
     return { message: `${subject} can't be read. Use decimal degrees, such as ${example}.` };
+  }
   if (Math.abs(value) > PROJECTED_THRESHOLD) {
     return {
       message: `${subject} looks like a projected coordinate, such as UTM. Convert it to decimal degrees (WGS 84).`,

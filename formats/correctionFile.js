@@ -54,10 +54,11 @@ const FIELDS_BY_KEY = new Map([
 /** Returns `{field, value}` or `{message}`. */
 function parseChange({ field: fieldText, newValue }) {
   const field = FIELDS_BY_KEY.get(getHeaderKey(fieldText));
-  if (!field)
+  if (!field) {
     return {
       message: `The field ${quoteValue(fieldText)} cannot be corrected. Use one of: ${FIELD_NAMES.join(', ')}.`,
     };
+  }
   if (field === RETRACT) {
     if (/^(|NA|true|yes|1)$/i.test(newValue)) return { field, value: null };
     return { message: `newValue must be empty to retract a record, not ${quoteValue(newValue)}.` };

@@ -72,8 +72,9 @@ export function parseStationFile({ fileName, bytes }) {
     problems.push(...messages.map((message) => ({ row, message })));
     return station;
   });
-  if (problems.length > 0)
+  if (problems.length > 0) {
     return { stations: [], problems: problems.sort((left, right) => left.row - right.row) };
+  }
   if (stations.length === 0) {
     return { stations, problems: [{ row: null, message: 'This file has a header row but no stations.' }] };
   }

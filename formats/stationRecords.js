@@ -135,8 +135,9 @@ const POINT_READERS = new Map([
 /** Reads the DOM directly, since a GeoJSON conversion drops a point with unreadable coordinates silently. */
 export function readXmlStations(text) {
   // Counting tags refuses an oversized file before its DOM is built.
-  if (text.match(/<(?:wpt|Point)[\s>]/g)?.length > LIMITS.stationsPerProject)
+  if (text.match(/<(?:wpt|Point)[\s>]/g)?.length > LIMITS.stationsPerProject) {
     return rejectFile(LIMIT_MESSAGE);
+  }
   let root;
   try {
     root = new DOMParser({ onError: onErrorStopParsing }).parseFromString(

@@ -78,8 +78,9 @@ export function getTimingOptions(stop, { phases, countMinutes }) {
  * it corrects a stop that may have ended, and is timed at the end of the count rather than late.
  */
 export function addObservation(stop, protocol, { id, species, detection, now, wasMissed = false }) {
-  if (stop.skipped || (stop.endedAt !== null && !wasMissed))
+  if (stop.skipped || (stop.endedAt !== null && !wasMissed)) {
     throw new UserFacingError('This stop has ended. Reopen it to add to it.');
+  }
   if (stop.observations.length >= LIMITS.observationsPerStop) {
     const limit = formatInteger(LIMITS.observationsPerStop);
     throw new UserFacingError(`A stop can hold up to ${limit} entries. Raise the count of an entry instead.`);

@@ -30,8 +30,9 @@ export function getPhaseAt(phases, elapsedSeconds) {
   let endSeconds = 0;
   for (const [index, phase] of phases.entries()) {
     endSeconds += phase.durationSeconds;
-    if (elapsedSeconds < endSeconds)
+    if (elapsedSeconds < endSeconds) {
       return { ...phase, index, remainingSeconds: endSeconds - elapsedSeconds };
+    }
   }
   return null;
 }

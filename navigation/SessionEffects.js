@@ -26,8 +26,9 @@ function useUploadNotices(isCounting) {
   const showNotice = useEffectEvent(({ status }) => {
     if (isCounting) return;
     if (status === 'synced') showToast('Checklist uploaded.');
-    if (status === 'failed')
+    if (status === 'failed') {
       showToast("A checklist couldn't be uploaded. Retry it in My checklists.", 'error');
+    }
   });
   useEffect(() => {
     if (lastUpload) showNotice(lastUpload);

@@ -61,11 +61,13 @@ export async function readProjectDirectory(directory) {
   async function parseStations() {
     const candidates = fileNames.filter((name) => /^stations\./i.test(name));
     const [fileName, ...otherNames] = candidates.filter((name) => /^stations\.(csv|gpx|kml)$/i.test(name));
-    if (otherNames.length > 0)
+    if (otherNames.length > 0) {
       addProblem(fileName, `Keep one station file; there is also ${otherNames.join(' and ')}.`);
+    }
     if (fileName) return parseFile(fileName.toLowerCase(), (bytes) => parseStationFile({ fileName, bytes }));
-    if (candidates.length > 0)
+    if (candidates.length > 0) {
       addProblem(candidates[0], 'Save it as stations.csv, stations.gpx or stations.kml.');
+    }
     return {};
   }
 

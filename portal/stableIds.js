@@ -40,8 +40,9 @@ function inheritRouteIds({ routes, stations }, published) {
   );
   const formerIds = new Map();
   for (const station of stations) {
-    if (!formerIds.get(station.routeId))
+    if (!formerIds.get(station.routeId)) {
       formerIds.set(station.routeId, routeIdsByPosition.get(getPositionKey(station)));
+    }
   }
   return inheritIds(
     routes.map((route) => ({ ...route, formerId: formerIds.get(route.id) })),

@@ -29,8 +29,9 @@ export function createFileActions({ services, getUser, stores: { storage, projec
       const { mimeType, serialize } = CHECKLIST_EXPORT_FORMATS[formatId];
       const checklist = await surveys.readChecklist(surveyId);
       const content = serialize([checklist]);
-      if (content.trim() === '')
+      if (content.trim() === '') {
         throw new UserFacingError('This format needs at least one recorded species.');
+      }
       const { projectId, date, startTime } = checklist.survey;
       const fileName = `${projectId}-${date}-${startTime.replace(':', '')}-${getExportName(formatId)}`;
       await sharing.shareFile({ fileName, mimeType, content });

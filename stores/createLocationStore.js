@@ -57,8 +57,9 @@ export function createLocationStore({ location, clock }) {
       }
     }
     if (!isRecentFix(store.getState().fix, clock.now())) store.setState({ fix: null });
-    if (hasReferences())
+    if (hasReferences()) {
       cancelCheck = clock.setTimeout(() => enqueue(updateSensors), ACCESS_CHECK_INTERVAL_MS);
+    }
   }
 
   function adjustReferenceCount(stateKey, count) {

@@ -35,8 +35,9 @@ await runCommand(async (addCleanup) => {
   let ports;
   for (const { tool, command = [], options, needsBackend, needsPreview } of suites) {
     if (needsBackend) ports ??= await startBackend({ defaultPortOffset: TEST_PORT_OFFSET, addCleanup });
-    if (needsPreview)
+    if (needsPreview) {
       await Promise.all([seedProjects(connectFirestore(), ports), startStaticPreview({ ports, addCleanup })]);
+    }
     const exitCode = await runTool(tool, [...command, ...runnerArguments, ...options], { addCleanup });
     if (exitCode !== 0) process.exitCode = exitCode;
   }

@@ -15,8 +15,9 @@ export function ProjectFields({ form, name, fields }) {
   return fields.map(({ id, type, label, unit, choices }) => {
     const props = { form, name: `${name}.${id}`, label: unit ? `${label} (${unit})` : label };
     if (type === 'checkbox') return <CheckboxField key={id} {...props} />;
-    if (type === 'choice')
+    if (type === 'choice') {
       return <SelectField key={id} {...props} options={[{ value: '', label: 'Not recorded' }, ...choices]} />;
+    }
     return <TextField key={id} {...props} keyboardType={KEYBOARD_TYPES[type]} selectTextOnFocus />;
   });
 }

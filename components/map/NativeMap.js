@@ -30,8 +30,9 @@ const getRegionZoom = ({ longitudeDelta }, size) =>
 /** Android terminates when it scales a reply that is not an image, so there only saved tiles are scaled. */
 function getTileProps({ source, cache, isSaved }) {
   const maxZoom = getMaxTileZoom(source);
-  if (isSaved)
+  if (isSaved) {
     return { maximumNativeZ: maxZoom, offlineMode: true, tileCachePath: cache.getDirectoryUri(source) };
+  }
   return Platform.OS === 'android' ? { maximumZ: maxZoom } : { maximumNativeZ: maxZoom };
 }
 
@@ -117,8 +118,9 @@ function NativeMapView({
 
   function handleMapPress({ nativeEvent, timeStamp }) {
     const followsMarkerPress = timeStamp - markerPressTimeRef.current < MARKER_PRESS_WINDOW_MS;
-    if (nativeEvent.action !== 'marker-press' && !followsMarkerPress)
+    if (nativeEvent.action !== 'marker-press' && !followsMarkerPress) {
       handlers.onPress(toPosition(nativeEvent.coordinate));
+    }
   }
 
   /** Ring labels and the observer are markers too. Their event has the marker's position, not the finger's. */

@@ -52,8 +52,9 @@ export function useMapGestures({ viewport, updateViewport, pins, selectedPinId, 
 
   const handlePanEnd = useLatestCallback(async (event, isCompleted) => {
     handlers.onPinDrag(null);
-    if (panRef.current && isCompleted)
+    if (panRef.current && isCompleted) {
       await handlers.onPinDragEnd(panRef.current.pin.id, getDragPosition(event));
+    }
     setDraggedPin(null);
   });
 

@@ -8,8 +8,9 @@ import { PageList } from '../Screen.js';
 const indexesBySpeciesList = new WeakMap();
 
 function getSpeciesIndex(speciesList) {
-  if (!indexesBySpeciesList.has(speciesList))
+  if (!indexesBySpeciesList.has(speciesList)) {
     indexesBySpeciesList.set(speciesList, createSpeciesIndex(speciesList));
+  }
   return indexesBySpeciesList.get(speciesList);
 }
 

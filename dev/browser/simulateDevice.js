@@ -79,8 +79,9 @@ function simulateLocation(location, clock) {
     watchPosition: (onFix) =>
       startSensor(() => {
         const { lat, lng, accuracyM, hasGpsSignal, locationAccess } = getState();
-        if (hasGpsSignal && locationAccess === 'granted')
+        if (hasGpsSignal && locationAccess === 'granted') {
           onFix({ lat, lng, accuracyM, timestamp: clock.now() });
+        }
       }),
   };
 

@@ -73,13 +73,15 @@ await runCommand(async (addCleanup) => {
     for (const [format, name] of Object.entries(EXPORT_NAMES)) {
       const outputPath = path.join(outputDirectory, name);
       const { problems } = await exportProject(firestore, { projectId, format, outputPath });
-      if (problems.length > 0)
+      if (problems.length > 0) {
         throw new Error(`The ${format} export reported problems: ${JSON.stringify(problems)}`);
+      }
       console.log(`Wrote ${outputPath}`);
     }
   }
   const defaultExpectedPath = path.join(directory, 'expected.json');
-  if (expectedPath || existsSync(defaultExpectedPath))
+  if (expectedPath || existsSync(defaultExpectedPath)) {
     compareTotals(totals, expectedPath ?? defaultExpectedPath);
+  }
   console.log(JSON.stringify(totals));
 });

@@ -49,8 +49,9 @@ function groupSurveys(rows) {
     }
     const { stopsByKey } = surveysByKey.get(surveyKey);
     const stopKey = JSON.stringify([station, stopOrder]).toLowerCase();
-    if (!stopsByKey.has(stopKey))
+    if (!stopsByKey.has(stopKey)) {
       stopsByKey.set(stopKey, { stopOrder, stationName: station, detections: [] });
+    }
     if (detection.speciesCode !== null) stopsByKey.get(stopKey).detections.push(detection);
   }
   return [...surveysByKey.values()].map(({ stopsByKey, ...survey }) => ({

@@ -11,10 +11,11 @@ const BEARING_STEP = 137.5;
 
 function requireItem(items, key, value) {
   const item = items.find((candidate) => candidate[key].toLowerCase() === value.toLowerCase());
-  if (!item)
+  if (!item) {
     throw new PrerequisiteError(
       `detections.csv refers to ${key} "${value}", which the project does not have.`,
     );
+  }
   return item;
 }
 

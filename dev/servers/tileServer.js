@@ -40,8 +40,9 @@ function getTerrainColor(x, y, pixelSize) {
   if (
     pixelSize < 0.02 &&
     (crossesContour(getElevation(x + pixelSize, y)) || crossesContour(getElevation(x, y + pixelSize)))
-  )
+  ) {
     return COLORS.contour;
+  }
   return 0.75 * getNoise(x * 1.7, y * 1.7) + 0.25 * getNoise(x * 7, y * 7) > 0.5
     ? COLORS.forest
     : COLORS.field;

@@ -48,8 +48,9 @@ async function postRemainingStops(context, run, deadline) {
     .filter((stop) => !stop.skipped && !run.sentStopIds.includes(stop.id));
   let firstRefusal;
   for (const stop of stops) {
-    if (Date.now() >= deadline)
+    if (Date.now() >= deadline) {
       throw new ProviderError('unavailable', `Deadline exceeded at stop ${stop.id}`);
+    }
     try {
       await postChecklist(context, createStopChecklist(run.survey, stop), deadline);
       await recordSentStop(run, stop.id);

@@ -52,8 +52,9 @@ export function startRun(context, surveyKey) {
       transaction.update(survey.ref, getStatusFields('off'));
       return null;
     }
-    if (state.isLeased)
+    if (state.isLeased) {
       throw new Error(`${survey.ref.path} is leased until ${progress.get('leaseExpiresAt')}`);
+    }
 
     const leaseId = randomUUID();
     const leaseExpiresAt = getInstant(FORWARDING_TIMEOUT_SECONDS * 1000);

@@ -20,10 +20,12 @@ export async function runCorrect(projectId, file, options) {
     reportFileProblems(problems.map((problem) => ({ file, ...problem })));
     return;
   }
-  for (const change of changes)
+  for (const change of changes) {
     console.log(`Row ${change.row}, ${change.observationId}: ${formatChange(change)}`);
-  if (unchangedCount > 0)
+  }
+  if (unchangedCount > 0) {
     console.log(`${formatQuantity(unchangedCount, 'row')} already applied or without effect.`);
+  }
   const total = formatQuantity(changes.length, 'correction');
   console.log(options.dryRun ? `Dry run: ${total} to apply; nothing was written.` : `Applied ${total}.`);
 }

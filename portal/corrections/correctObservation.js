@@ -30,8 +30,9 @@ export function correctObservation({ original, changes, stop, protocol, projectS
   if (!species) return { message: `speciesCode: "${speciesCode}" is not in the project's species list.` };
 
   const lastMinute = Math.floor(stop.elapsedSeconds / 60) + 1;
-  if (changes.minuteOfCount > lastMinute)
+  if (changes.minuteOfCount > lastMinute) {
     return { message: `minuteOfCount: The stop ended in minute ${lastMinute}.` };
+  }
 
   const breedingEntry = changes.breedingCode && findByCode(protocol.breedingCodes, changes.breedingCode);
   const edited = {

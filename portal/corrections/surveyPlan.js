@@ -33,8 +33,9 @@ function planObservation({ original, corrections, stop, protocol, projectSpecies
     protocol,
     projectSpecies,
   });
-  if (!observation)
+  if (!observation) {
     return { outcomes: corrections.map((correction) => ({ correction, status: 'invalid', message })) };
+  }
   const outcomes = corrections.map((correction) => {
     const [previousValue, newValue] = [original[correction.field] ?? null, observation[correction.field]];
     return isEqualData(previousValue, newValue)
@@ -53,15 +54,15 @@ function planStop({ document, protocol, selectCorrections, auditIds, projectSpec
   const observations = getStoredObservations(document).flatMap((original) => {
     const corrections = [];
     for (const correction of selectCorrections(original?.id, document.data.id)) {
-      if (!stop)
+      if (!stop) {
         outcomes.push({
           correction,
           status: 'invalid',
           message: `The stop or survey is invalid: ${document.path}`,
         });
-      else if (auditIds.has(getAuditId(stop.id, correction)))
+      } else if (auditIds.has(getAuditId(stop.id, correction))) {
         outcomes.push({ correction, status: 'unchanged' });
-      else corrections.push(correction);
+      } else corrections.push(correction);
     }
     if (corrections.length === 0) return [original];
     const plan = planObservation({ original, corrections, stop, protocol, projectSpecies });

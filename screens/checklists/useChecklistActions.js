@@ -64,8 +64,9 @@ export function useChecklistActions(surveyId) {
           confirmLabel: 'Delete',
           destructive: true,
         }))
-      )
+      ) {
         return;
+      }
       await surveys.deleteSurvey(surveyId);
       showChecklists('Checklist deleted.');
     },

@@ -20,8 +20,9 @@ import { useEntryActions } from './useEntryActions.js';
 
 function formatMapLabel({ stop, observation, isPlacingStop, directions }) {
   if (isPlacingStop) return 'Tap the map where you are standing';
-  if (stop.state === 'waiting')
+  if (stop.state === 'waiting') {
     return directions ? `${directions} to ${stop.stationName}` : 'Start the count when you arrive';
+  }
   if (stop.state === 'skipped') return 'Not surveyed';
   if (!observation) return stop.state === 'ended' ? 'Nothing detected' : 'Tap a species, or drag it here';
   if (!hasPosition(observation)) return `Tap the map to place ${observation.speciesCode}`;
@@ -65,8 +66,9 @@ export function CountMap({ mapRef }) {
   async function handlePress(position) {
     view.setState({ isPlacingStop: false, pressedPinId: null, quickField: null });
     if (isPlacingStop) await surveys.setStopPosition(stopRef, position, 'map');
-    else if (target && (target === observation || !hasPosition(target)))
+    else if (target && (target === observation || !hasPosition(target))) {
       await placeEntry(target.id, position);
+    }
   }
 
   function handlePinDragEnd(observationId, position) {

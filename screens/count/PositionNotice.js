@@ -51,17 +51,20 @@ export function PositionNotice() {
     const previousStop = surveys
       .getStops(stop.surveyId)
       .findLast((other) => other.order < stop.order && isCounted(other));
-    if (ACCESS_MESSAGES[access] && hasPosition(stop) && previousStop?.positionSource === 'station')
+    if (ACCESS_MESSAGES[access] && hasPosition(stop) && previousStop?.positionSource === 'station') {
       return null;
-    if (ACCESS_MESSAGES[access])
+    }
+    if (ACCESS_MESSAGES[access]) {
       return { message: `${ACCESS_MESSAGES[access]} Choose this stop's position.`, actions };
-    if (!fix)
+    }
+    if (!fix) {
       return (
         elapsedSeconds >= FIX_GRACE_SECONDS && {
           message: "No GPS fix yet. Wait, or choose this stop's position.",
           actions,
         }
       );
+    }
     const fixAction = {
       label: 'Use my position',
       onPress: () => surveys.setStopPosition(stopRef, fix, 'gps'),
@@ -81,8 +84,9 @@ export function PositionNotice() {
 
   function getArrivalNotice() {
     const station = findStationAtFix(getActiveStations(route), fix);
-    if (!station || surveys.getStops(stop.surveyId).some(({ stationId }) => stationId === station.id))
+    if (!station || surveys.getStops(stop.surveyId).some(({ stationId }) => stationId === station.id)) {
       return null;
+    }
     const actions = [{ label: 'Count here', onPress: () => surveys.goToStation(stop.surveyId, station) }];
     return { tone: 'link', message: `You are at ${station.name}.`, actions };
   }

@@ -42,8 +42,9 @@ export function StopCount({ survey, stopId, download }) {
     },
   }) {
     const windowHeight = y + height + CONTROLS_HEIGHT + insets.bottom;
-    if (height > 0)
+    if (height > 0) {
       setSize((current) => (current?.width === width ? current : { width, height, windowHeight }));
+    }
   }
 
   const stripCount = 2 + [CountToolbar, protocol.stopFields.length].filter(Boolean).length;

@@ -39,8 +39,9 @@ function StationChoice({ station, number, ...rowProps }) {
 }
 
 function getSelectedRouteId(project, routes, lastSetup) {
-  if (lastSetup.routeId === null || routes.some(({ id }) => id === lastSetup.routeId))
+  if (lastSetup.routeId === null || routes.some(({ id }) => id === lastSetup.routeId)) {
     return lastSetup.routeId;
+  }
   return project.multiStop ? (routes[0]?.id ?? null) : null;
 }
 

@@ -42,8 +42,9 @@ export function useEntryActions() {
 
     async function placeEntry(observationId, position) {
       if (!(await confirmPin(surveys.getStop(stopRef), position))) return;
-      if (await surveys.setObservationPosition(stopRef, observationId, position))
+      if (await surveys.setObservationPosition(stopRef, observationId, position)) {
         device.haptics.signalEntry();
+      }
     }
 
     function showEntries() {

@@ -87,13 +87,14 @@ export function useRouteActions() {
       const stop = stops.find(({ stationId }) => stationId === station.id);
       const title = station.name;
       if (stop?.skipped) return { title, icon: 'remove-circle-outline', subtitle: 'Skipped' };
-      if (stop)
+      if (stop) {
         return {
           title,
           icon: 'locate',
           completed: !isOpen(stop),
           subtitle: isOpen(stop) ? 'Current stop' : 'Counted',
         };
+      }
       return {
         title,
         icon: 'ellipse-outline',

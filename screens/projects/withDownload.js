@@ -7,10 +7,11 @@ export function withDownload(Content) {
   return function DownloadedProjectScreen(screenProps) {
     const download = useDownload(screenProps.route.params.projectId);
     const routes = useRoutes(download);
-    if (download)
+    if (download) {
       return (
         <Content project={download.project} routes={routes} speciesList={download.species} {...screenProps} />
       );
+    }
     return (
       <ScrollScreen>
         {download === null ? (

@@ -47,7 +47,7 @@ function LinkedAccount({ user, providerName = 'your checklist service' }) {
 function UnlinkedAccount({ user, request: { data: provider, error, isOnline, retryRequest } }) {
   const { externalLink } = useStores();
   if (!isOnline) return <Caption>Connect to link your checklist account.</Caption>;
-  if (error)
+  if (error) {
     return (
       <Banner
         tone="warning"
@@ -55,6 +55,7 @@ function UnlinkedAccount({ user, request: { data: provider, error, isOnline, ret
         actions={[{ label: 'Try again', onPress: retryRequest }]}
       />
     );
+  }
   if (!provider) return <Caption>Checking…</Caption>;
   if (!provider.available) {
     return (

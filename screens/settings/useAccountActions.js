@@ -47,8 +47,9 @@ export function useAccountActions(user) {
               'Everything is uploaded. Downloaded projects and maps are removed from this phone; your checklists come back when you sign in.',
             actions: [{ label: 'Sign out', variant: 'primary', value: true }, exportAction],
           };
-      if (await showOverlay(Dialog, { ...question, cancelLabel: 'Stay signed in' }))
+      if (await showOverlay(Dialog, { ...question, cancelLabel: 'Stay signed in' })) {
         await account.signOut({ discardUnsyncedData });
+      }
     },
 
     deleteAccount: () =>

@@ -26,8 +26,9 @@ async function requestTile(url, signal) {
   if (response.status === 404 || response.status === 204) return null;
   if (!response.ok) throw new Error(`GET ${url} returned HTTP ${response.status}`);
   const bytes = new Uint8Array(await response.arrayBuffer());
-  if (!isCompleteImage(bytes))
+  if (!isCompleteImage(bytes)) {
     throw new Error(`GET ${url} returned ${bytes.length} bytes that are not a PNG or JPEG image`);
+  }
   return bytes;
 }
 
@@ -35,8 +36,9 @@ async function fetchTile(url, signal, attemptNumber = 1) {
   try {
     return await pTimeout(requestTile(url, signal), { milliseconds: TILE_TIMEOUT_MS });
   } catch (cause) {
-    if (attemptNumber < ATTEMPTS_PER_TILE && !signal.aborted)
+    if (attemptNumber < ATTEMPTS_PER_TILE && !signal.aborted) {
       return fetchTile(url, signal, attemptNumber + 1);
+    }
     throw new UserFacingError("The map server isn't sending the map. Check your connection, then resume.", {
       cause,
     });

@@ -35,8 +35,9 @@ export function createRouteActions(repository, { userId, clock, projects, statio
   }
 
   async function markInProgress(survey, now) {
-    if (survey.status === 'draft')
+    if (survey.status === 'draft') {
       await saveSurvey({ ...survey, status: 'in_progress', updatedAt: formatInstant(now) });
+    }
   }
 
   /** Adds a waiting stop at the next unvisited station, unless the route is complete or `maxStops` is reached. */
@@ -62,8 +63,9 @@ export function createRouteActions(repository, { userId, clock, projects, statio
         if (!download) throw new UserFacingError('Download this project before starting a survey.');
         const route = await loadRoute(projectId, version, routeId);
         const activeStations = getActiveStations(route);
-        if (route && activeStations.length === 0)
+        if (route && activeStations.length === 0) {
           throw new UserFacingError('This route has no active stations.');
+        }
         const survey = parseUserInput(localSurveySchema, {
           ...getLocalStart(now),
           ...setup,

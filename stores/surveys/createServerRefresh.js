@@ -23,8 +23,9 @@ export function createServerRefresh(repository, { clock, userApi, functionsApi, 
     if (
       areStopsCurrent &&
       Object.keys(serverSurveyFieldsSchema.shape).every((name) => survey[name] === localSurvey[name])
-    )
+    ) {
       return;
+    }
     const stops = areStopsCurrent
       ? null
       : (await userApi.listStops(survey.id)).map((stop) => localStopSchema.parse(stop));

@@ -148,8 +148,9 @@ export function createSurveyRepository({ storage, clock }) {
       return enqueue(() => {
         const survey = getSurvey(surveyId);
         if (!survey) throw new UserFacingError('This checklist no longer exists.');
-        if (!isEditable(survey))
+        if (!isEditable(survey)) {
           throw new UserFacingError("This checklist has been submitted and can't be changed.");
+        }
         return edit(survey, now);
       });
     },

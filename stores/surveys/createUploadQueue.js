@@ -54,8 +54,9 @@ export function createUploadQueue(repository, { clock, userApi, canSync, isForwa
   function scheduleNextAttempt() {
     cancelTimer?.();
     const delays = listIdleSurveys().map((survey) => getAttemptDelayMs(survey, clock.now()));
-    if (canSync() && delays.length > 0)
+    if (canSync() && delays.length > 0) {
       cancelTimer = clock.setTimeout(() => uploadQueuedSurveys(), Math.min(...delays));
+    }
   }
 
   /** Attempts each due survey, and with `ignoreBackoff` every queued one. Resolves when the attempts have settled. */

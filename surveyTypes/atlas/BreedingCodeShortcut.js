@@ -13,8 +13,9 @@ export function BreedingCodeShortcut({ stopRef, protocol, observation }) {
       breedingCodes: protocol.breedingCodes,
       value,
     });
-    if (breedingCode !== undefined)
+    if (breedingCode !== undefined) {
       await surveys.updateObservation(stopRef, observation.id, { breedingCode });
+    }
   }
 
   return (

@@ -147,8 +147,9 @@ export class TestPhone {
 
   /** Resolves with the last added observation. */
   async tapSpecies(surveyId, ...codes) {
-    for (const code of codes)
+    for (const code of codes) {
       await this.surveys.addObservation(this.getCurrentStop(surveyId), { species: getSpecies(code) });
+    }
     return this.getCurrentStop(surveyId).observations.at(-1);
   }
 

@@ -33,8 +33,9 @@ export function createMemoryServer(initialDocuments = {}) {
       const result = { ...(merge && documents.get(path)), ...data };
       const isExistingSurvey =
         path.includes('/surveys/') && documents.has(path.split('/').slice(0, 4).join('/'));
-      if (isExistingSurvey && !isDeepStrictEqual(result, documents.get(path)))
+      if (isExistingSurvey && !isDeepStrictEqual(result, documents.get(path))) {
         throw createFirebaseError('permission-denied');
+      }
       return [path, result];
     });
     results.forEach(([path, result]) => documents.set(path, result));

@@ -61,8 +61,9 @@ export function createChecklistRoutes({ tokenStore, requestLog, checklists, sett
     const { data, error } = checklistSchema.safeParse(await json(request).catch(() => null));
     const idempotencyKey = request.headers['idempotency-key'];
     requestLog.push({ type: 'checklist', username });
-    if (!idempotencyKey)
+    if (!idempotencyKey) {
       return sendJson(response, 400, { message: 'The Idempotency-Key header is missing.' });
+    }
     if (error) return sendJson(response, 422, { message: z.prettifyError(error) });
     const mode = consumeMode(username);
     if (mode in FAULT_RESPONDERS) return FAULT_RESPONDERS[mode](response);

@@ -43,8 +43,9 @@ export function createOAuthRoutes({ tokenStore, requestLog }) {
 
   async function handleSignIn(request, response, query) {
     const form = await readForm(request);
-    if (form.get('decision') === 'cancel')
+    if (form.get('decision') === 'cancel') {
       return redirectToClient(response, query, { error: 'access_denied' });
+    }
     const username = form.get('username')?.trim();
     if (!username || form.get('password') !== PROVIDER_PASSWORD) {
       const errorMessage = username ? 'That password is not right.' : 'Enter a username.';

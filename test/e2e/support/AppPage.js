@@ -49,8 +49,9 @@ export class AppPage {
   }
 
   async fillFields(valuesByLabel) {
-    for (const [label, value] of Object.entries(valuesByLabel))
+    for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.getField(label).fill(String(value));
+    }
   }
 
   selectOption(label, optionLabel) {

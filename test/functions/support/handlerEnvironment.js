@@ -68,8 +68,9 @@ export const addProviderHook = (context, methodName, hook) => ({
 async function listDocumentPaths(documentRef) {
   const paths = (await documentRef.get()).exists ? [documentRef.path] : [];
   for (const collectionRef of await documentRef.listCollections()) {
-    for (const childRef of await collectionRef.listDocuments())
+    for (const childRef of await collectionRef.listDocuments()) {
       paths.push(...(await listDocumentPaths(childRef)));
+    }
   }
   return paths;
 }

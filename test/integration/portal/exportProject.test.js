@@ -80,8 +80,9 @@ test('joins each survey in an inclusive date range to its own stops at every pag
     ['06-02', 'U', 'c'],
     ['06-03', 'A', 'A'],
   ];
-  for (const [day, userId, id] of surveys)
+  for (const [day, userId, id] of surveys) {
     await storeSurvey(context.firestore, { date: `2027-${day}`, userId, id, stops: [{}, {}] });
+  }
   const query = createSurveyQuery(context.firestore, {
     projectId: PROJECT_ID,
     from: '2027-06-01',

@@ -12,8 +12,9 @@ export const PROJECT_ID = 'test-project';
 export function setUpPortalContext() {
   const context = {};
   beforeEach(() => {
-    if (!process.env.FIRESTORE_EMULATOR_HOST)
+    if (!process.env.FIRESTORE_EMULATOR_HOST) {
       throw new Error('FIRESTORE_EMULATOR_HOST is not set. Use "npm run test:functions".');
+    }
     context.firebaseProjectId = `demo-portal-${randomUUID().slice(0, 8)}`;
     context.firestore = connectFirestore(context);
     context.directory = mkdtempSync(path.join(tmpdir(), 'pipitpoint-test-'));

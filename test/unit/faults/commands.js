@@ -59,11 +59,12 @@ const withObservation = (getEdit) =>
   withStop(async (context, parameter) => {
     const stop = pickItem(context.surveys.getStops(context.stop.surveyId), parameter);
     const observationId = pickItem(stop.observations, parameter)?.id;
-    if (observationId)
+    if (observationId) {
       await changeObservation(context.expected, context.phone, {
         observationId,
         ...getEdit({ ...context, stop, observationId }, parameter),
       });
+    }
   });
 
 const injectUploadFault = (fault) => (_expected, phone, parameter) => {

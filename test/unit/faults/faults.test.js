@@ -19,8 +19,9 @@ async function recoverFromFaults(expected, phone) {
   const syncedIds = [];
   for (const userId of USER_IDS) {
     await phone.signIn(userId);
-    for (const { id } of (await phone.surveys.listSurveys()).filter(isAwaitingUpload))
+    for (const { id } of (await phone.surveys.listSurveys()).filter(isAwaitingUpload)) {
       await phone.surveys.retryUpload(id);
+    }
     await flushPromises();
     expected.checkDurableState(phone, true);
     expected.checkVisibleState(phone);
