@@ -40,7 +40,8 @@ function SurveyCount({ survey, navigation }) {
   const isHistoryLoaded = useIsHistoryLoaded(survey.projectId);
   useSensor('fix');
   useSensor('heading', stop?.isOpen === true);
-  useLeaveGuard(stop?.state === 'running', LEAVE_QUESTION);
+  // Always active, because a change would re-render the navigator on the tap that starts a count.
+  useLeaveGuard(true, stop?.state === 'running' && LEAVE_QUESTION);
 
   if (download === null || !stop) {
     return (

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -18,7 +18,7 @@ import { SpeciesPanel } from './SpeciesPanel.js';
 import { StopFieldsStrip } from './StopFieldsStrip.js';
 
 /** Lays out one stop. The grid is sized once, so that no notice or keyboard moves a species button. */
-export function StopCount({ survey, stopId, download }) {
+export const StopCount = memo(function StopCount({ survey, stopId, download }) {
   const { protocol } = survey;
   const { CountInstruction, CountToolbar } = getSurveyType(protocol);
   const routes = useRoutes(download);
@@ -70,7 +70,7 @@ export function StopCount({ survey, stopId, download }) {
       {!isSearching && <CountControls />}
     </CountContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
