@@ -132,7 +132,9 @@ export function createStationsStore({ services: { clock }, userId, userApi, stor
     loadRoutes,
     pullChanges,
 
-    countUnsyncedEdits: () => listUnsyncedRecords().filter((record) => record.edited !== false).length,
+    /** Omits records that only carry `usedInSubmitted`, which can be recomputed from the surveys. */
+    countUnsyncedEdits: () =>
+      listUnsyncedRecords().filter((record) => record.edited !== false || record.reorderedAt !== null).length,
 
     load: () =>
       enqueue(async () => {

@@ -133,6 +133,13 @@ describe('stations', () => {
     expect(otherPhone.stores.projects.getMembership(PROJECT_ID)).toBeNull();
   });
 
+  test('an unsynced reorder blocks sign-out', async () => {
+    const phone = await createJoinedPhone();
+    await phone.setOnline(false);
+    await phone.stores.stations.reorderStation(PROJECT_ID, 'station-2', 0);
+    await expect(phone.stores.account.signOut()).rejects.toMatchObject({ code: 'unsynced-data' });
+  });
+
   test('importing a file twice adds its stations once, and an import past the limit adds none', async () => {
     const phone = await createJoinedPhone({ stationCount: 1 });
     const importStations = (count) =>
