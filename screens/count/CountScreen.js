@@ -35,6 +35,7 @@ function SurveyCount({ survey, navigation }) {
   const stop = useStop({ surveyId, id: stopId }, (current) => ({
     state: getStopState(current),
     isOpen: isOpen(current),
+    stationId: current.stationId,
   }));
   const download = useDownload(survey.projectId, survey.protocol.protocolVersion);
   const isHistoryLoaded = useIsHistoryLoaded(survey.projectId);
@@ -58,7 +59,8 @@ function SurveyCount({ survey, navigation }) {
   return (
     <Screen headerless>
       {download && isHistoryLoaded ? (
-        <StopCount key={stopId} survey={survey} stopId={stopId} download={download} />
+        // The species ranking and the map camera belong to the station, which can change within a stop.
+        <StopCount key={`${stopId}/${stop.stationId}`} survey={survey} stopId={stopId} download={download} />
       ) : (
         <LoadingState />
       )}

@@ -18,3 +18,16 @@ test('a route can be renamed, and a station renumbered and moved on the map', as
   await app.startSurvey(undefined, { routeName: 'Home loop' });
   await expect(app.getControl('Beaver Pond', 'heading')).toBeVisible();
 });
+
+test('choosing another station recentres the map', async ({ app }) => {
+  const { count } = app;
+  await app.joinProject();
+  await app.startSurvey();
+  await count.tapSpecies('AMRO');
+  await app.pressButtons('Next stop');
+  await expect(app.getText('Stop 2 of 6')).toBeVisible();
+  const initialCenter = await count.getMapPoint(0);
+  await app.pressButtons('Zoom in', 'Choose station', /^Boardwalk/);
+  await expect(app.getControl('Boardwalk', 'heading')).toBeVisible();
+  await expect.poll(async () => (await count.getMapPoint(0)).x).toBeCloseTo(initialCenter.x, 0);
+});
