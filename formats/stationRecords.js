@@ -145,7 +145,7 @@ export function readXmlStations(text) {
       'text/xml',
     ).documentElement;
   } catch {
-    return rejectFile('This GPX or KML file is corrupt or incomplete. Export it again.');
+    return rejectFile('This GPX or KML file is damaged or incomplete. Export it again.');
   }
   const getPoints = POINT_READERS.get(root.localName);
   if (!getPoints) return rejectFile('This is not a GPX, KML or CSV file.');

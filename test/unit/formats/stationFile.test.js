@@ -164,8 +164,8 @@ describe('GPX and KML station files', () => {
   test.each([
     ['<gpx><wpt lat="1" lon="2"/><wpt lat="x" lon="2"/></gpx>', 2, /latitude "x"/],
     [createKml(createPlacemark('A', '445000,45')), 1, /projected/],
-    ['<gpx><wpt lat="1" lon="2"/><wpt lat="3"', null, /corrupt/],
-    ['<gpx><wpt lat="1" lon="2"/>', null, /corrupt/],
+    ['<gpx><wpt lat="1" lon="2"/><wpt lat="3"', null, /damaged/],
+    ['<gpx><wpt lat="1" lon="2"/>', null, /damaged/],
     ['<gpx><trk><trkseg><trkpt lat="1" lon="2"/></trkseg></trk></gpx>', null, /no waypoints/],
     ['<html></html>', null, /not a GPX, KML or CSV/],
   ])('rejects %s', (text, row, pattern) => {
