@@ -6,7 +6,7 @@ import { LIMITS } from './limits.js';
 import { formatInstant } from './primitiveSchemas.js';
 import { resetCount, startStop } from './stopLifecycle.js';
 import { observationSchema, speciesSnapshotSchema } from './surveySchema.js';
-import { getElapsedSeconds, getPhaseAt, isExpired, isTimed } from './timer.js';
+import { getElapsedSeconds, getMinuteOfCount, getPhaseAt, isExpired, isTimed } from './timer.js';
 import { parseUserInput, UserFacingError } from './UserFacingError.js';
 
 /** Replaces the observations and keeps `stop.species` equal to the set of species that they refer to. */
@@ -50,7 +50,7 @@ export function findProtocolViolations(observation, protocol) {
 }
 
 const getTiming = (protocol, elapsedSeconds) => ({
-  minuteOfCount: Math.floor(elapsedSeconds / 60) + 1,
+  minuteOfCount: getMinuteOfCount(elapsedSeconds),
   late: isExpired(protocol, elapsedSeconds),
   phaseId: getPhaseAt(protocol.phases, elapsedSeconds)?.id ?? null,
 });

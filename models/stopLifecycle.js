@@ -28,7 +28,7 @@ export const getStationFields = (station) => ({
 });
 
 /** Returns the stop to `waiting`, without observations and at its station's position, if it has one. */
-export function resetStop({ id, surveyId, order, stationId, stationName, stationPosition, stopFieldValues }) {
+function resetStop({ id, surveyId, order, stationId, stationName, stationPosition, stopFieldValues }) {
   return localStopSchema.parse({
     id,
     surveyId,

@@ -11,15 +11,16 @@ const UNTIMED_FIRST_FIX_MINUTES = 15;
 
 export const isRecentFix = (fix, now) => Boolean(fix) && now - fix.timestamp <= MAX_FIX_AGE_MS;
 
-/** Returns the nearest of `stations` if an accurate `fix` is at it. */
-export function findStationAtFix(stations, fix) {
-  if (!fix || getUncertaintyM(fix) > ACCURACY_WARNING_M) return undefined;
-  return stations
-    .filter((station) => getDistanceM(station, fix) <= STATION_TOLERANCE_M)
-    .sort((left, right) => getDistanceM(left, fix) - getDistanceM(right, fix))[0];
-}
-
 const getUncertaintyM = ({ accuracyM }) => (accuracyM > 0 ? accuracyM : Infinity);
+
+const isFixAtStation = (fix, station) =>
+  getUncertaintyM(fix) <= ACCURACY_WARNING_M && getDistanceM(station, fix) <= STATION_TOLERANCE_M;
+
+/** Returns the nearest of `stations` if an accurate `fix` is at it. */
+export const findStationAtFix = (stations, fix) =>
+  stations
+    .filter((station) => fix && isFixAtStation(fix, station))
+    .sort((left, right) => getDistanceM(left, fix) - getDistanceM(right, fix))[0];
 
 /** Pins keep their distance and bearing, because that is what the observer estimated. */
 function moveStop(stop, position, positionSource) {
@@ -37,10 +38,7 @@ function moveStop(stop, position, positionSource) {
 }
 
 function isBetterFix(stop, fix) {
-  const isAtStation =
-    !stop.stationPosition ||
-    (getUncertaintyM(fix) <= ACCURACY_WARNING_M &&
-      getDistanceM(stop.stationPosition, fix) <= STATION_TOLERANCE_M);
+  const isAtStation = !stop.stationPosition || isFixAtStation(fix, stop.stationPosition);
   return isAtStation && (!hasPosition(stop) || getUncertaintyM(fix) < getUncertaintyM(stop));
 }
 

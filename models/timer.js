@@ -20,6 +20,8 @@ export const pauseTimer = (timer, now) =>
 /** Continues a running `timer` from its value at `previousNow` after the clock was set back to `now`. */
 export const rebaseTimer = (timer, previousNow, now) => ({ ...runTimer(timer, previousNow), updatedAt: now });
 
+export const getMinuteOfCount = (elapsedSeconds) => Math.floor(elapsedSeconds / 60) + 1;
+
 export const isTimed = (protocol) => protocol.countMinutes > 0;
 
 export const isExpired = (protocol, elapsedSeconds) =>

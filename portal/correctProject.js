@@ -65,12 +65,10 @@ const commitSurvey = (firestore, surveyReference, context) =>
     for (const { auditId, change, correction } of plan.outcomes.filter(isChanged)) {
       const { observationId, field, reason } = correction;
       transaction.create(surveyReference.collection('corrections').doc(auditId), {
-        ...{
-          formatVersion: FORMAT_VERSION,
-          id: auditId,
-          projectId: survey.get('projectId'),
-          surveyId: survey.id,
-        },
+        formatVersion: FORMAT_VERSION,
+        id: auditId,
+        projectId: survey.get('projectId'),
+        surveyId: survey.id,
         observationId,
         field,
         reason,

@@ -1,5 +1,5 @@
 import { measureObservation } from '../../models/observations.js';
-import { getPhaseAt, isExpired } from '../../models/timer.js';
+import { getMinuteOfCount, getPhaseAt, isExpired } from '../../models/timer.js';
 import { validateObservation } from '../checklistValidation.js';
 
 /** Prefers an exact match, then one that differs in letter case. */
@@ -29,7 +29,7 @@ export function correctObservation({ original, changes, stop, protocol, projectS
   const species = findByCode(stop.species, speciesCode) ?? findByCode(projectSpecies, speciesCode);
   if (!species) return { message: `speciesCode: "${speciesCode}" is not in the project's species list.` };
 
-  const lastMinute = Math.floor(stop.elapsedSeconds / 60) + 1;
+  const lastMinute = getMinuteOfCount(stop.elapsedSeconds);
   if (changes.minuteOfCount > lastMinute) {
     return { message: `minuteOfCount: The stop ended in minute ${lastMinute}.` };
   }

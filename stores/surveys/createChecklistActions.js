@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { formatQuantity } from '../../models/labels.js';
 import { formatInstant } from '../../models/primitiveSchemas.js';
 import { localSurveySchema } from '../../models/surveySchema.js';
-import { isCounted, summarizeStops } from '../../models/surveyTotals.js';
+import { isCounted, isRecorded, summarizeStops } from '../../models/surveyTotals.js';
 import { canRevertToDraft, isEditable, markDraft, markQueued } from '../../models/uploadQueue.js';
 import { parseUserInput, UserFacingError } from '../../models/UserFacingError.js';
 import { closeOpenStops } from './createRouteActions.js';
@@ -12,7 +12,7 @@ export function createChecklistActions(repository, { onSubmitted }) {
   const { enqueue, editSurvey, getSurvey, getStops, saveSurvey, commitSurvey } = repository;
 
   async function finishStops(surveyId, now) {
-    if (summarizeStops(getStops(surveyId)).stopCount === 0) {
+    if (!getStops(surveyId).some(isRecorded)) {
       throw new UserFacingError('A checklist needs at least one stop. Start the count first.');
     }
     await closeOpenStops(repository, surveyId, now);

@@ -41,12 +41,10 @@ test('setup validates its fields, and double taps act once', async ({ app }) => 
   await expect(app.checklistCard).toContainText('Synced');
   expect(await readServerSurveys(app.userId)).toMatchObject([
     {
-      ...{
-        date: '2027-06-03',
-        startTime: '05:40',
-        observers: 2,
-        weather: { temperature: '-2.5', sky: 'overcast' },
-      },
+      date: '2027-06-03',
+      startTime: '05:40',
+      observers: 2,
+      weather: { temperature: '-2.5', sky: 'overcast' },
       stops: [{ stationName: 'Cedar Swamp', localTime: '05:40', observations: [{}, {}] }],
     },
   ]);

@@ -58,19 +58,15 @@ test('an owl route across midnight with a skipped stop reaches the server', asyn
 
   expect(await readServerSurveys(app.userId)).toMatchObject([
     {
-      ...{
-        date: '2027-04-10',
-        weather: { temperature: '3' },
-        endWeather: { temperature: '-1' },
-        completeChecklist: false,
-      },
+      date: '2027-04-10',
+      weather: { temperature: '3' },
+      endWeather: { temperature: '-1' },
+      completeChecklist: false,
       stops: [
         {
-          ...{
-            localDate: '2027-04-10',
-            effortSeconds: 360,
-            stopFieldValues: { vehicles: '2', noise: 'moderate', snowDepth: '12.5' },
-          },
+          localDate: '2027-04-10',
+          effortSeconds: 360,
+          stopFieldValues: { vehicles: '2', noise: 'moderate', snowDepth: '12.5' },
           observations: [
             { speciesCode: 'NSWO', count: 1, phaseId: 'silent', repeatPhaseIds: ['listening-1'] },
             { speciesCode: 'BOOW', minuteOfCount: 3, phaseId: 'listening-1', late: false },
